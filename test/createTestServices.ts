@@ -1,0 +1,15 @@
+import type { AppServices } from '../src/services/AppServices';
+import { createSeededRandom } from './createSeededRandom';
+import { createInMemoryDriver } from './inMemoryDatabase';
+
+/** Each result has its own database. Rendering the app again with it is a restart. */
+export function createTestServices(overrides: Partial<AppServices> = {}): AppServices {
+  return {
+    ...createInMemoryDriver(),
+    shareText: jest.fn(async () => {}),
+    generateRandomNumber: createSeededRandom(),
+    // Local noon, so that the date is the same in every time zone.
+    getCurrentTime: () => new Date('2026-03-14T12:00:00'),
+    ...overrides,
+  };
+}
