@@ -17,6 +17,14 @@ export function calculateComplement({ n, d }: Ratio): Ratio {
   return { n: d - n, d };
 }
 
+/**
+ * The nearest float to within 10^-30, for drawing. It goes through text because Number(n) overflows
+ * above 10^308, and is wrong from 2^63 on Hermes 0.12.
+ */
+export function convertToNumber({ n, d }: Ratio): number {
+  return Number(`${(n * 10n ** 30n) / d}e-30`);
+}
+
 export function sumFractions(fractions: readonly Fraction[]): Fraction {
   return fractions.reduce((sum, fraction) => sum.add(fraction), new Fraction(0));
 }
