@@ -1,0 +1,31 @@
+// Part of the storage format: a stored run holds only the success count at each of these trial
+// counts. The steps are round numbers, about evenly spaced on a logarithmic axis.
+const DECADE_STEPS = [
+  10, 11, 12, 13, 14, 16, 18, 20, 22, 25, 28, 30, 33, 36, 40, 45, 50, 55, 60, 65, 70, 75, 80, 90,
+];
+
+export const CHECKPOINT_TRIAL_COUNTS: readonly number[] = [
+  ...[1, 2, 3, 4, 5, 6, 7, 8, 9],
+  ...[1, 10, 100, 1000].flatMap(scale => DECADE_STEPS.map(step => step * scale)),
+];
+
+export interface Checkpoint {
+  trialCount: number;
+  successCount: number;
+}
+
+/** Distinct and ascending, from 1 to sampleSize. */
+export function getCheckpointTrialCounts(sampleSize: number): number[] {
+  return [...CHECKPOINT_TRIAL_COUNTS.filter(trialCount => trialCount < sampleSize), sampleSize];
+}
+
+/** Pairs each stored success count with its trial count. */
+export function getCheckpoints(run: {
+  sampleSize: number;
+  checkpoints: readonly number[];
+}): Checkpoint[] {
+  return getCheckpointTrialCounts(run.sampleSize).map((trialCount, index) => ({
+    trialCount,
+    successCount: run.checkpoints[index],
+  }));
+}

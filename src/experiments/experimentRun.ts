@@ -1,0 +1,55 @@
+import * as v from 'valibot';
+
+import { getCheckpointTrialCounts } from './checkpoints';
+import { labSetupSchema } from './labSetup';
+import { probabilityTextSchema } from './probabilityText';
+import { streakSchema } from './streakSchema';
+import { createIntegerArraySchema, createIntegerSchema } from './validation';
+
+const MIN_SAMPLE_SIZE = 10;
+const MAX_SAMPLE_SIZE = 100_000;
+
+const proportionSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
+const countSchema = createIntegerSchema(0, MAX_SAMPLE_SIZE);
+const countsSchema = createIntegerArraySchema(0, MAX_SAMPLE_SIZE);
+
+/**
+ * The stored form of a finished run. Its floats position chart points. Displayed digits come from
+ * the exact fields: config.params, estimateFraction, successes and sampleSize.
+ */
+export const experimentRunSchema = v.pipe(
+  v.object({
+    id: v.pipe(v.string(), v.uuid()),
+    config: v.intersect([
+      labSetupSchema,
+      v.object({ eventLabel: v.string(), theoreticalP: proportionSchema }),
+    ]),
+    estimate: v.nullable(proportionSchema),
+    estimateFraction: v.nullable(probabilityTextSchema),
+    sampleSize: createIntegerSchema(MIN_SAMPLE_SIZE, MAX_SAMPLE_SIZE),
+    successes: countSchema,
+    observedP: proportionSchema,
+    /** |estimate − theoreticalP| */
+    absError: v.nullable(proportionSchema),
+    /** Trial counts by outcomeIndex. */
+    counts: countsSchema,
+    /** Success counts at getCheckpointTrialCounts(sampleSize). */
+    checkpoints: countsSchema,
+    longestRun: v.optional(countSchema),
+    streak: v.optional(streakSchema),
+    createdAt: v.pipe(v.string(), v.isoTimestamp()),
+  }),
+  v.check(
+    ({ counts, sampleSize }) => counts.reduce((total, count) => total + count, 0) === sampleSize,
+    'counts must sum to sampleSize',
+  ),
+  v.check(
+    ({ checkpoints, sampleSize, successes }) =>
+      checkpoints.length === getCheckpointTrialCounts(sampleSize).length &&
+      checkpoints[checkpoints.length - 1] === successes &&
+      successes <= sampleSize,
+    'checkpoints must match sampleSize and end at successes',
+  ),
+);
+
+export type ExperimentRun = v.InferOutput<typeof experimentRunSchema>;
