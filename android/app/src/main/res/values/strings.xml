@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">ProbabilityLab</string>
+    <string name="app_name">Probability Lab</string>
 </resources>

@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#11121E</color>
+    <color name="primary">#A59DFF</color>
+</resources>
