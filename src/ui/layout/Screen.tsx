@@ -1,0 +1,115 @@
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  createContext,
+  useContext,
+  useState,
+} from 'react';
+import { View, type ViewStyle, useWindowDimensions } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { MAX_TEXT_WIDTH, SPACING } from '../theme/dimensions';
+import { DisplayScaleContext } from '../theme/displayScale';
+import { useWindowClass } from './useWindowClass';
+
+/** Space kept between the caret and the footer: the rest of the field and its message. */
+const FIELD_MESSAGE_CLEARANCE = 64;
+const PRESENTATION_BASE_WIDTH = 840;
+const MAX_CONTENT_WIDTHS = { text: MAX_TEXT_WIDTH, wide: 1040, presentation: undefined };
+
+/** An app-wide banner, which every Screen shows above its content. */
+export const ScreenBannerContext = createContext<ReactNode>(null);
+
+interface ScreenProps {
+  children: ReactNode;
+  /** Stays above the bottom safe area and the keyboard. */
+  footer?: ReactNode;
+  /** `presentation` takes the whole width and enlarges text on a tablet. */
+  layout?: keyof typeof MAX_CONTENT_WIDTHS;
+  hasHeader?: boolean;
+  /** Pass false when the child is a virtualized list. */
+  isScrollable?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+}
+
+export function Screen({
+  children,
+  footer,
+  layout = 'text',
+  hasHeader = true,
+  isScrollable = true,
+  scrollRef,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+  const { isTablet } = useWindowClass();
+  const banner = useContext(ScreenBannerContext);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const displayScale =
+    layout === 'presentation' && isTablet ? Math.max(1, width / PRESENTATION_BASE_WIDTH) : 1;
+  const safeAreaStyle: ViewStyle = {
+    paddingTop: hasHeader ? 0 : insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: footer || !isScrollable ? insets.bottom : 0,
+  };
+  const columnStyle = [styles.column, { maxWidth: MAX_CONTENT_WIDTHS[layout] }];
+  const scrollEndStyle = { paddingBottom: SPACING.lg + (footer ? 0 : insets.bottom) };
+
+  return (
+    <View style={[styles.screen, safeAreaStyle]}>
+      {banner ? <View style={[columnStyle, styles.banner]}>{banner}</View> : null}
+      <DisplayScaleContext value={displayScale}>
+        {isScrollable ? (
+          <KeyboardAwareScrollView
+            ref={scrollRef}
+            // Lets a hardware keyboard scroll a screen that has no control.
+            tabIndex={0}
+            bottomOffset={(footer ? footerHeight : 0) + FIELD_MESSAGE_CLEARANCE * fontScale}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="interactive"
+            contentContainerStyle={styles.scrollContent}
+          >
+            <View style={[columnStyle, styles.content, scrollEndStyle]}>{children}</View>
+          </KeyboardAwareScrollView>
+        ) : (
+          <View style={[columnStyle, styles.fixedContent]}>{children}</View>
+        )}
+      </DisplayScaleContext>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.footer}>
+          <View
+            style={[styles.column, styles.footerContent]}
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column: { width: '100%', alignSelf: 'center', paddingHorizontal: SPACING.lg },
+  banner: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+  scrollContent: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.xs },
+  fixedContent: { flex: 1 },
+  footer: { backgroundColor: colors.background },
+  footerContent: {
+    maxWidth: MAX_TEXT_WIDTH,
+    gap: SPACING.sm,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
+}));

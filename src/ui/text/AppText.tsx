@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { type ColorName, useColors } from '../theme/colors';
+import { useDisplayScale } from '../theme/displayScale';
+import { TEXT_PRESETS, type TextPreset } from '../theme/typography';
+
+export const MAX_FONT_SCALE = 2;
+
+interface AppTextProps extends TextProps {
+  preset?: TextPreset;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function AppText({
+  preset = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const colors = useColors();
+  const displayScale = useDisplayScale();
+  const { fontFamily, fontSize, lineHeight } = TEXT_PRESETS[preset];
+  const presetStyle = {
+    fontFamily,
+    fontSize: fontSize * displayScale,
+    lineHeight: lineHeight * displayScale,
+    color: colors[color],
+    textAlign: align,
+  };
+  return (
+    <Text maxFontSizeMultiplier={MAX_FONT_SCALE} {...textProps} style={[presetStyle, style]} />
+  );
+}

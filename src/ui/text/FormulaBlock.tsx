@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View, useWindowDimensions } from 'react-native';
+import { useMeasuredWidth } from '../layout/useMeasuredWidth';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { RADII, SPACING } from '../theme/dimensions';
+import { useDisplayScale } from '../theme/displayScale';
+import { TEXT_PRESETS } from '../theme/typography';
+import { AppText } from './AppText';
+
+const MONOSPACE_ADVANCE_EM = 0.6;
+
+interface FormulaBlockProps {
+  lines: readonly string[];
+}
+
+/** Monospace mathematics. One line is centered; several are left-aligned, as working. */
+export function FormulaBlock({ lines }: FormulaBlockProps): ReactElement {
+  const styles = useStyles();
+  const { width, onLayout } = useMeasuredWidth();
+  const textScale = useWindowDimensions().fontScale * useDisplayScale();
+  const characterWidth = TEXT_PRESETS.formula.fontSize * MONOSPACE_ADVANCE_EM * textScale;
+  const fitsAtFullSize = lines.every(
+    line => line.length * characterWidth <= width - 2 * SPACING.lg,
+  );
+
+  return (
+    <View accessible style={styles.block} onLayout={onLayout}>
+      {lines.map((line, index) => (
+        <AppText
+          key={index}
+          preset={fitsAtFullSize ? 'formula' : 'formulaSmall'}
+          color="primary"
+          align={lines.length === 1 ? 'center' : 'left'}
+        >
+          {line}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  block: {
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.md,
+    backgroundColor: colors.primarySoft,
+  },
+}));
