@@ -17,7 +17,7 @@
         android:fillType="nonZero"
         android:pathData="M52.5 46H67.5V48H52.5Z" />
     <path
-        android:fillColor="#14B8A0"
+        android:fillColor="#16B5A0"
         android:fillType="nonZero"
         android:pathData="M41.75 77a3.25 3.25 0 1 0 6.5 0a3.25 3.25 0 1 0 -6.5 0Z M71.75 77a3.25 3.25 0 1 0 6.5 0a3.25 3.25 0 1 0 -6.5 0Z" />
     <path
@@ -25,7 +25,7 @@
         android:fillType="nonZero"
         android:pathData="M49.25 77a3.25 3.25 0 1 0 6.5 0a3.25 3.25 0 1 0 -6.5 0Z M49.25 69.5a3.25 3.25 0 1 0 6.5 0a3.25 3.25 0 1 0 -6.5 0Z M64.25 77a3.25 3.25 0 1 0 6.5 0a3.25 3.25 0 1 0 -6.5 0Z M64.25 69.5a3.25 3.25 0 1 0 6.5 0a3.25 3.25 0 1 0 -6.5 0Z" />
     <path
-        android:fillColor="#FFA51F"
+        android:fillColor="#FFB02E"
         android:fillType="nonZero"
         android:pathData="M56.75 77a3.25 3.25 0 1 0 6.5 0a3.25 3.25 0 1 0 -6.5 0Z M56.75 69.5a3.25 3.25 0 1 0 6.5 0a3.25 3.25 0 1 0 -6.5 0Z M56.75 62a3.25 3.25 0 1 0 6.5 0a3.25 3.25 0 1 0 -6.5 0Z M56.75 54.5a3.25 3.25 0 1 0 6.5 0a3.25 3.25 0 1 0 -6.5 0Z" />
     <path
