@@ -82,5 +82,4 @@ async function writeIosIcons(): Promise<void> {
   }
 }
 
-await writeAndroidIcons();
-await writeIosIcons();
+writeAndroidIcons().then(writeIosIcons);
