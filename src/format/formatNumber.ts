@@ -98,3 +98,14 @@ export function formatNumber(value: Fraction, placeCount = DECIMAL_PLACES): stri
   }
   return text.startsWith('<') ? text.replace('<', `>${MINUS_SIGN}`) : `${MINUS_SIGN}${text}`;
 }
+
+/** A positive integer to 4 decimal places: "1.0089 × 10^29". */
+export function formatScientific(value: bigint): string {
+  const exponent = String(value).length - 1;
+  const mantissa = { n: value, d: getPowerOfTen(exponent) };
+  const isRoundedToTen =
+    roundHalfUp(mantissa, DECIMAL_PLACES) === getPowerOfTen(DECIMAL_PLACES + 1);
+  const shownExponent = isRoundedToTen ? exponent + 1 : exponent;
+  const mantissaText = formatRounded({ n: value, d: getPowerOfTen(shownExponent) }, DECIMAL_PLACES);
+  return `${mantissaText} × 10^${shownExponent}`;
+}

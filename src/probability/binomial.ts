@@ -18,6 +18,23 @@ export function calculateAtLeastOneProbability(trialCount: number, probability: 
   return calculateComplement(calculateNoSuccessProbability(trialCount, probability));
 }
 
+/** 1 − (1 − p)^n as a float, for drawing. */
+export function approximateAtLeastOneProbability(trialCount: number, probability: Ratio): number {
+  return 1 - (1 - convertToNumber(probability)) ** trialCount;
+}
+
+/** The fewest trials, up to maxTrialCount, in which at least one success is likelier than not. */
+export function findTrialCountAboveHalf(probability: Ratio, maxTrialCount: number): number | null {
+  // The float solution of (1 − p)^n = 1/2 leaves two candidates; exact arithmetic chooses.
+  const nearestCount = Math.round(Math.LN2 / Math.abs(Math.log1p(-convertToNumber(probability))));
+  const candidates = [nearestCount, nearestCount + 1].filter(count => count <= maxTrialCount);
+  const trialCount = candidates.find(count => {
+    const { n, d } = calculateAtLeastOneProbability(count, probability);
+    return 2n * n > d;
+  });
+  return trialCount ?? null;
+}
+
 /**
  * The sum of C(n, k) × p^k × (1 − p)^(n − k) over the range, as integers over one denominator.
  * Horner's form avoids multiplying two 20,000-bit powers for every term.

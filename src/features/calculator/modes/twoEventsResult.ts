@@ -1,0 +1,84 @@
+import type { Regions, TwoEvents } from '../../../probability/twoEvents';
+import { createProbabilityAnswer, type ProbabilityAnswer } from './calculation';
+import type { TwoEventsQuestion, TwoEventsWorking } from './twoEventsWorking';
+import { formatOperand, formatProbabilityStep, listWorkingLines, type Notation } from './working';
+
+export const QUESTION_LABELS: Record<TwoEventsQuestion, string> = {
+  both: 'A and B',
+  union: 'A or B',
+  neither: 'Neither',
+  aGivenB: 'A given B',
+  bGivenA: 'B given A',
+};
+
+interface Verdict {
+  isTrue: boolean;
+  title: string;
+  reason: string;
+}
+
+export interface TwoEventsResult {
+  events: TwoEvents;
+  /** Present if the learner entered a table of counts. */
+  counts?: Regions<number>;
+  /** An answer is null if its condition has probability 0. */
+  answers: Record<TwoEventsQuestion, ProbabilityAnswer | null>;
+  independence: Verdict;
+  exclusivity: Verdict;
+  notation: Notation;
+}
+
+function describeIndependence(
+  { a, b, both, isIndependent }: TwoEvents,
+  notation: Notation,
+): Verdict {
+  const bothText = formatOperand(both, notation);
+  return isIndependent
+    ? {
+        isTrue: true,
+        title: 'Independent',
+        reason: `P(A and B) equals P(A) × P(B): each is ${bothText}.`,
+      }
+    : {
+        isTrue: false,
+        title: 'Not independent',
+        reason: `P(A and B) is ${bothText}, but P(A) × P(B) is ${formatOperand(a.mul(b), notation)}.`,
+      };
+}
+
+function describeExclusivity({ isMutuallyExclusive }: TwoEvents): Verdict {
+  return isMutuallyExclusive
+    ? { isTrue: true, title: 'Mutually exclusive', reason: 'A and B never happen together.' }
+    : { isTrue: false, title: 'Not mutually exclusive', reason: 'A and B can happen together.' };
+}
+
+export function createTwoEventsResult(
+  events: TwoEvents,
+  working: TwoEventsWorking,
+  notation: Notation,
+): TwoEventsResult {
+  const createAnswer = (question: TwoEventsQuestion): ProbabilityAnswer | null => {
+    const probability = events[question];
+    if (probability === null) {
+      return null;
+    }
+    const lines = listWorkingLines(
+      ...working[question],
+      formatProbabilityStep(probability, notation),
+    );
+    return createProbabilityAnswer(QUESTION_LABELS[question], probability, lines);
+  };
+  return {
+    events,
+    answers: {
+      both: createAnswer('both'),
+      union: createAnswer('union'),
+      neither: createAnswer('neither'),
+      aGivenB: createAnswer('aGivenB'),
+      bGivenA: createAnswer('bGivenA'),
+    },
+    independence: describeIndependence(events, notation),
+    exclusivity: describeExclusivity(events),
+    notation,
+  };
+}
