@@ -1,0 +1,68 @@
+import { solveBinomial } from './binomial';
+
+const TEN_FLIPS = {
+  probability: '1/2',
+  trialCount: '10',
+  comparison: 'atLeast',
+  successCount: '8',
+  upperSuccessCount: '9',
+};
+const TEXTBOOK_INPUT = {
+  probability: '0.41',
+  trialCount: '20',
+  comparison: 'atMost',
+  successCount: '12',
+};
+
+test.each([
+  ['exactly', '45/1024'],
+  ['atLeast', '7/128'],
+  ['atMost', '1013/1024'],
+  ['between', '55/1024'],
+])('answers the comparison %s with %s', (comparison, expected) => {
+  expect(solveBinomial({ ...TEN_FLIPS, comparison }).result.answer.fractionText).toBe(expected);
+});
+
+test('writes the sum and its rounded value in the working', () => {
+  expect(solveBinomial(TEXTBOOK_INPUT).result.answer.workingLines).toEqual([
+    'P(k) = C(n,k) × p^k × (1−p)^(n−k)',
+    '= C(20,k) × 0.41^k × 0.59^(20−k)',
+    'P(X ≤ 12) = P(0) + … + P(12)',
+    '≈ 0.9738',
+  ]);
+});
+
+test('gives the mean and the standard deviation', () => {
+  expect(solveBinomial(TEXTBOOK_INPUT).result).toMatchObject({
+    meanText: '8.2',
+    standardDeviationText: '2.1995',
+  });
+});
+
+test.each([
+  ['atLeast', '500', '51.26%'],
+  ['atMost', '999', '>99.99%'],
+  ['atMost', '1000', '100%'],
+  ['exactly', '0', '<0.000001%'],
+])('answers %s %s at the largest input with %s', (comparison, successCount, expected) => {
+  const input = {
+    probability: '499999999979/999999999989',
+    trialCount: '1000',
+    comparison,
+    successCount,
+  };
+
+  expect(solveBinomial(input).result.answer.percentText).toBe(expected);
+});
+
+test('ignores upperSuccessCount unless the comparison is between', () => {
+  expect(solveBinomial({ ...TEN_FLIPS, upperSuccessCount: 'x' }).messages).toEqual({});
+});
+
+test.each([
+  [{ successCount: '11' }, { successCount: 'Enter 0 to 10' }],
+  [{ trialCount: '' }, { trialCount: 'Enter a number' }],
+  [{ comparison: 'between', upperSuccessCount: '7' }, { upperSuccessCount: 'Enter 8 to 10' }],
+])('rejects %j', (changes, messages) => {
+  expect(solveBinomial({ ...TEN_FLIPS, ...changes })).toEqual({ messages, result: null });
+});
