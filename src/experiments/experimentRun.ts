@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 
+import { MAX_SAMPLE_SIZE, MIN_SAMPLE_SIZE } from '../format/parseNumber';
 import { getCheckpointTrialCounts } from './checkpoints';
 import { labSetupSchema } from './labSetup';
 import { probabilityTextSchema } from './probabilityText';
 import { streakSchema } from './streakSchema';
 import { createIntegerArraySchema, createIntegerSchema } from './validation';
 
-const MIN_SAMPLE_SIZE = 10;
-const MAX_SAMPLE_SIZE = 100_000;
+export const sampleSizeSchema = createIntegerSchema(MIN_SAMPLE_SIZE, MAX_SAMPLE_SIZE);
 
 const proportionSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
 const countSchema = createIntegerSchema(0, MAX_SAMPLE_SIZE);
@@ -26,7 +26,7 @@ export const experimentRunSchema = v.pipe(
     ]),
     estimate: v.nullable(proportionSchema),
     estimateFraction: v.nullable(probabilityTextSchema),
-    sampleSize: createIntegerSchema(MIN_SAMPLE_SIZE, MAX_SAMPLE_SIZE),
+    sampleSize: sampleSizeSchema,
     successes: countSchema,
     observedP: proportionSchema,
     /** |estimate − theoreticalP| */

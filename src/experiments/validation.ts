@@ -1,9 +1,11 @@
 import * as v from 'valibot';
 
+import { formatInteger } from '../format/formatNumber';
+
 export function createIntegerSchema(
   min: number,
   max: number,
-  message = `Enter ${min} to ${max}`,
+  message = `Enter ${formatInteger(min)} to ${formatInteger(max)}`,
 ): v.GenericSchema<number> {
   return v.custom<number>(value => isIntegerInRange(value, min, max), message);
 }

@@ -1,8 +1,19 @@
 import * as v from 'valibot';
 
 import { COMPARISONS } from '../comparison';
+import { createCountExperiment } from '../draws/countExperiment';
+import type { Experiment } from '../experiment';
 import { createIntegerSchema, hasDistinctItems } from '../validation';
-import { BALL_COLORS, countBalls } from './balls';
+import { formatCount } from '../wording';
+import {
+  BALL_COLORS,
+  BALL_NOUN,
+  countBalls,
+  formatBallGroups,
+  getBallNoun,
+  listBallColors,
+} from './balls';
+import { createSameColorExperiment } from './sameColorExperiment';
 
 export const MAX_BALLS_PER_COLOR = 50;
 export const MAX_DRAWS_WITH_REPLACEMENT = 50;
@@ -36,7 +47,7 @@ export const ballBagParamsSchema = v.pipe(
   v.forward(
     v.check(
       ({ balls, drawCount, withReplacement }) => withReplacement || drawCount <= countBalls(balls),
-      ({ input }) => `The bag holds only ${formatBallCount(countBalls(input.balls))}`,
+      ({ input }) => `The bag holds only ${formatCount(countBalls(input.balls), BALL_NOUN)}`,
     ),
     ['drawCount'],
   ),
@@ -51,7 +62,7 @@ export const ballBagParamsSchema = v.pipe(
   v.forward(
     v.check(
       ({ event, drawCount }) => event.type !== 'count' || event.count <= drawCount,
-      ({ input }) => `You draw only ${formatBallCount(input.drawCount)}`,
+      ({ input }) => `You draw only ${formatCount(input.drawCount, BALL_NOUN)}`,
     ),
     ['event'],
   ),
@@ -77,6 +88,21 @@ export const DEFAULT_BALL_BAG_PARAMS: BallBagParams = {
   event: { type: 'count', comparison: 'exactly', count: 2, color: 'red' },
 };
 
-function formatBallCount(count: number): string {
-  return count === 1 ? '1 ball' : `${count} balls`;
+export function createBallBagExperiment({ balls, event, ...draws }: BallBagParams): Experiment {
+  if (event.type === 'sameColor') {
+    return createSameColorExperiment(balls, draws);
+  }
+  return createCountExperiment({
+    ...draws,
+    event,
+    items: listBallColors(balls).map(color => ({ color, isTarget: color === event.color })),
+    itemNoun: BALL_NOUN,
+    targetNoun: getBallNoun(event.color),
+    itemsDescription: formatBallGroups(balls),
+    createTrial: (drawnBalls, description) => ({
+      labType: 'ballBag',
+      balls: drawnBalls,
+      description,
+    }),
+  });
 }

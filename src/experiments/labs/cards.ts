@@ -1,11 +1,17 @@
 import * as v from 'valibot';
 
 import { COMPARISONS } from '../comparison';
+import { createCountExperiment } from '../draws/countExperiment';
+import type { Experiment } from '../experiment';
 import { createIntegerSchema } from '../validation';
+import { formatCount, type Noun } from '../wording';
+import { createCardPatternExperiment } from './cardPatternExperiment';
 import { CARD_PATTERNS, PATTERN_DRAW_COUNT } from './cardPatterns';
-import { CARD_TARGETS } from './deck';
+import { CARD_TARGETS, DECK, DECK_DESCRIPTION, getCardTargetNoun, matchesCardTarget } from './deck';
 
 export const MAX_CARD_DRAW_COUNT = 5;
+
+const CARD_NOUN: Noun = { singular: 'card', plural: 'cards' };
 
 const cardEventSchema = v.variant('type', [
   v.object({
@@ -26,7 +32,7 @@ export const cardsParamsSchema = v.pipe(
   v.forward(
     v.check(
       ({ event, drawCount }) => event.type !== 'count' || event.count <= drawCount,
-      ({ input }) => `You draw only ${input.drawCount} ${input.drawCount === 1 ? 'card' : 'cards'}`,
+      ({ input }) => `You draw only ${formatCount(input.drawCount, CARD_NOUN)}`,
     ),
     ['event'],
   ),
@@ -47,3 +53,18 @@ export const DEFAULT_CARDS_PARAMS: CardsParams = {
   withReplacement: false,
   event: { type: 'count', comparison: 'atLeast', count: 1, target: 'heart' },
 };
+
+export function createCardsExperiment({ event, ...draws }: CardsParams): Experiment {
+  if (event.type === 'pattern') {
+    return createCardPatternExperiment(event.pattern);
+  }
+  return createCountExperiment({
+    ...draws,
+    event,
+    items: DECK.map(card => ({ ...card, isTarget: matchesCardTarget(card, event.target) })),
+    itemNoun: CARD_NOUN,
+    targetNoun: getCardTargetNoun(event.target),
+    itemsDescription: DECK_DESCRIPTION,
+    createTrial: (cards, description) => ({ labType: 'cards', cards, description }),
+  });
+}

@@ -1,3 +1,5 @@
+import type { Noun } from '../wording';
+
 export const CARD_SUITS = ['heart', 'diamond', 'club', 'spade'] as const;
 export const CARD_COLORS = ['red', 'black'] as const;
 export const CARD_RANKS = [
@@ -30,6 +32,8 @@ export const DECK: readonly Card[] = CARD_SUITS.flatMap(suit =>
   CARD_RANKS.map(rank => ({ rank, suit })),
 );
 
+export const DECK_DESCRIPTION = `${DECK.length} cards`;
+
 export function matchesCardTarget({ rank, suit }: Card, target: CardTarget): boolean {
   switch (target) {
     case 'red':
@@ -40,5 +44,19 @@ export function matchesCardTarget({ rank, suit }: Card, target: CardTarget): boo
       return rank === 'jack' || rank === 'queen' || rank === 'king';
     default:
       return target === suit || target === rank;
+  }
+}
+
+export function getCardTargetNoun(target: CardTarget): Noun {
+  switch (target) {
+    case 'red':
+    case 'black':
+      return { singular: `${target} card`, plural: `${target} cards`, adjective: target };
+    case 'face':
+      return { singular: 'face card', plural: 'face cards' };
+    case 'six':
+      return { singular: 'six', plural: 'sixes' };
+    default:
+      return { singular: target, plural: `${target}s` };
   }
 }

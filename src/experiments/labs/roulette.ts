@@ -1,8 +1,18 @@
 import * as v from 'valibot';
 
+import { createRatio } from '../../probability/ratio';
+import type { Experiment, RandomNumberGenerator } from '../experiment';
 import { createIntegerArraySchema, hasDistinctItems } from '../validation';
-import { POCKET_COUNT, POCKET_GROUP_NAMES, POCKET_GROUPS, POCKETS } from './rouletteWheel';
+import { formatList } from '../wording';
+import {
+  getPocketColor,
+  POCKET_COUNT,
+  POCKET_GROUP_NAMES,
+  POCKET_GROUPS,
+  POCKETS,
+} from './rouletteWheel';
 
+const MAX_LISTED_POCKET_COUNT = 4;
 const MAX_POCKET = POCKET_COUNT - 1;
 const MAX_CUSTOM_POCKET_COUNT = POCKET_COUNT - 1;
 const CUSTOM_EVENT_MESSAGE = `Pick 1 to ${MAX_CUSTOM_POCKET_COUNT} pockets`;
@@ -35,4 +45,41 @@ export function getEventPockets(params: RouletteParams): readonly number[] {
   return 'pockets' in params
     ? POCKETS.filter(pocket => params.pockets.includes(pocket))
     : POCKET_GROUPS[params.event].pockets;
+}
+
+export function createRouletteExperiment(params: RouletteParams): Experiment {
+  const pockets = getEventPockets(params);
+  return {
+    eventLabel:
+      'pockets' in params ? formatPocketsLabel(pockets) : POCKET_GROUPS[params.event].label,
+    setupDescription: `${pockets.length} of ${POCKET_COUNT} pockets`,
+    estimatePrompt: `How often will a spin stop on ${pockets.length === 1 ? pockets[0] : 'one of these pockets'}?`,
+    outcomes: POCKETS.map(pocket => ({
+      label: String(pocket),
+      probability: createRatio(1, POCKET_COUNT),
+      isSuccess: pockets.includes(pocket),
+    })),
+    drawCount: 1,
+    sampleOutcomeIndex: samplePocket,
+    describeTrial: ([randomNumber]) => {
+      const pocket = samplePocket(() => randomNumber);
+      return { labType: 'roulette', pocket, description: `${pocket} ${getPocketColor(pocket)}` };
+    },
+    describeWorking: () => [
+      {
+        explanation: `The wheel has ${POCKET_COUNT} equally likely pockets, and the event holds ${pockets.length} of them: ${formatList(pockets, 'and')}.`,
+        formula: `${pockets.length}/${POCKET_COUNT}`,
+      },
+    ],
+  };
+}
+
+function samplePocket(generateRandomNumber: RandomNumberGenerator): number {
+  return Math.floor(generateRandomNumber() * POCKET_COUNT);
+}
+
+function formatPocketsLabel(pockets: readonly number[]): string {
+  return pockets.length <= MAX_LISTED_POCKET_COUNT
+    ? `Pocket ${formatList(pockets, 'or')}`
+    : `Any of ${pockets.length} chosen pockets`;
 }

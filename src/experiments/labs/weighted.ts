@@ -1,12 +1,19 @@
+import { cumsum, sum } from 'd3-array';
+import Fraction from 'fraction.js';
 import * as v from 'valibot';
 
+import { createRatio, sumFractions } from '../../probability/ratio';
+import type { Experiment, RandomNumberGenerator, WorkingStep } from '../experiment';
 import { createIntegerSchema } from '../validation';
+import { formatResult } from '../working';
 
 export const MIN_WEIGHTED_OUTCOME_COUNT = 2;
 export const MAX_WEIGHTED_OUTCOME_COUNT = 10;
 export const MAX_OUTCOME_LABEL_LENGTH = 20;
 
 const MAX_WEIGHT = 1_000_000;
+/** A weight has at most 6 decimals, so a scaled weight is an integer. */
+const WEIGHT_SCALE = 1_000_000;
 const WEIGHT_TEXT_PATTERN = /^\d{1,7}(\.\d{1,6})?$/;
 
 const weightedOutcomeSchema = v.object({
@@ -62,4 +69,58 @@ function isWeightText(text: string): boolean {
 // Upper case, because it also folds "ß" with "ss" and both forms of sigma.
 function normalizeLabel(label: string): string {
   return label.normalize('NFKC').toUpperCase().replace(/\s/g, '');
+}
+
+export function createWeightedExperiment(params: WeightedParams): Experiment {
+  const { outcomes, targetIndex } = params;
+  const scaledWeights = outcomes.map(({ weight }) =>
+    new Fraction(weight).mul(WEIGHT_SCALE).valueOf(),
+  );
+  const scaledTotal = sum(scaledWeights);
+  // In turns. The integer sums are exact, so the last sector ends at exactly 1.
+  const sectorEnds = Array.from(cumsum(scaledWeights), scaledEnd => scaledEnd / scaledTotal);
+
+  function sampleOutcomeIndex(generateRandomNumber: RandomNumberGenerator): number {
+    const position = generateRandomNumber();
+    let sectorIndex = 0;
+    while (position >= sectorEnds[sectorIndex]) {
+      sectorIndex++;
+    }
+    return sectorIndex;
+  }
+
+  return {
+    eventLabel: outcomes[targetIndex].label,
+    setupDescription: `${outcomes.length} outcomes weighted ${outcomes.map(({ weight }) => weight).join(' : ')}`,
+    estimatePrompt: `How often will the spinner stop on ${outcomes[targetIndex].label}?`,
+    outcomes: outcomes.map(({ label }, index) => ({
+      label,
+      probability: createRatio(scaledWeights[index], scaledTotal),
+      isSuccess: index === targetIndex,
+    })),
+    drawCount: 1,
+    sampleOutcomeIndex,
+    describeTrial: ([position]) => ({
+      labType: 'weighted',
+      position,
+      description: outcomes[sampleOutcomeIndex(() => position)].label,
+    }),
+    describeWorking: () => describeWorking(params),
+  };
+}
+
+function describeWorking({ outcomes, targetIndex }: WeightedParams): WorkingStep[] {
+  const weights = outcomes.map(({ weight }) => new Fraction(weight));
+  const total = sumFractions(weights);
+  const targetWeight = weights[targetIndex];
+  return [
+    { explanation: 'Add up the weights.', formula: `${weights.join(' + ')} = ${total.toString()}` },
+    {
+      explanation: `Divide the weight of ${outcomes[targetIndex].label} by that total.`,
+      formula: formatResult(
+        [`${targetWeight.toString()}/${total.toString()}`],
+        targetWeight.div(total),
+      ),
+    },
+  ];
 }

@@ -1,0 +1,96 @@
+import { range } from 'd3-array';
+
+import { createRatio } from '../../probability/ratio';
+import { matchesComparison } from '../comparison';
+import type { Experiment, Trial } from '../experiment';
+import { formatCount, type Noun } from '../wording';
+import { describeCountEvent, type CountEvent } from './countEventWording';
+import { describeCountWorking } from './countWorking';
+import {
+  calculateTargetDistribution,
+  drawItems,
+  formatDraws,
+  type Draws,
+  type TargetDraws,
+} from './draws';
+
+/** Counts up to this one are outcomes even when impossible, so that "Both red" always has a bar. */
+const MAX_IMPOSSIBLE_OUTCOME = 5;
+
+interface CountExperimentOptions<Item> extends Draws {
+  event: CountEvent;
+  items: readonly Item[];
+  itemNoun: Noun;
+  targetNoun: Noun;
+  itemsDescription: string;
+  createTrial(drawnItems: Item[], description: string): Trial;
+}
+
+/** An experiment whose outcomeIndex is the number of targets among the cards or balls drawn. */
+export function createCountExperiment<Item extends { isTarget: boolean }>(
+  options: CountExperimentOptions<Item>,
+): Experiment {
+  const { event, items, itemNoun, targetNoun, drawCount, withReplacement } = options;
+  const targets = items.filter(item => item.isTarget);
+  const itemsWithTargetsFirst = [...targets, ...items.filter(item => !item.isTarget)];
+  const draws = {
+    itemCount: items.length,
+    targetCount: targets.length,
+    drawCount,
+    withReplacement,
+  };
+  const { numerators, denominator } = calculateTargetDistribution(draws);
+  const maxCount = withReplacement
+    ? drawCount
+    : Math.min(drawCount, Math.max(targets.length, MAX_IMPOSSIBLE_OUTCOME));
+  return {
+    ...describeCountEvent(event, drawCount, targetNoun),
+    setupDescription: `${options.itemsDescription} · ${formatDraws(draws)}`,
+    outcomes: range(maxCount + 1).map(count => ({
+      label: formatCount(count, targetNoun),
+      probability: createRatio(numerators[count], denominator),
+      isSuccess: matchesComparison(count, event.comparison, event.count),
+    })),
+    drawCount,
+    sampleOutcomeIndex: createTargetCountSampler(draws),
+    describeTrial: randomNumbers => {
+      const drawnItems = drawItems(itemsWithTargetsFirst, randomNumbers, withReplacement);
+      const drawnTargetCount = drawnItems.filter(item => item.isTarget).length;
+      return options.createTrial(drawnItems, formatCount(drawnTargetCount, targetNoun));
+    },
+    describeWorking: () => describeCountWorking({ draws, event, itemNoun, targetNoun }),
+  };
+}
+
+/**
+ * With the targets first, a draw is a target exactly when its index is below the number of targets
+ * that remain. Two counters therefore simulate the draws, with no array to shuffle.
+ */
+function createTargetCountSampler({
+  itemCount,
+  targetCount,
+  drawCount,
+  withReplacement,
+}: TargetDraws): Experiment['sampleOutcomeIndex'] {
+  if (withReplacement) {
+    return generateRandomNumber => {
+      let drawnTargetCount = 0;
+      for (let remainingDrawCount = drawCount; remainingDrawCount > 0; remainingDrawCount--) {
+        if (generateRandomNumber() * itemCount < targetCount) {
+          drawnTargetCount++;
+        }
+      }
+      return drawnTargetCount;
+    };
+  }
+  return generateRandomNumber => {
+    const finalItemCount = itemCount - drawCount;
+    let remainingTargetCount = targetCount;
+    for (let remainingCount = itemCount; remainingCount > finalItemCount; remainingCount--) {
+      if (generateRandomNumber() * remainingCount < remainingTargetCount) {
+        remainingTargetCount--;
+      }
+    }
+    return targetCount - remainingTargetCount;
+  };
+}
