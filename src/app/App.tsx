@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { logger } from '../logging/logger';
+import type { AppServices } from '../services/AppServices';
+import { ServicesProvider } from '../services/ServicesProvider';
+import { useIsDarkTheme } from '../ui/theme/colors';
+import { RecoveryScreen } from './RecoveryScreen';
+import { RootStack } from './RootStack';
+
+function logRenderError(error: unknown): void {
+  logger.error('Render failed', error);
+}
+
+export function App({ services }: { services: AppServices }): ReactElement {
+  const isDarkTheme = useIsDarkTheme();
+  return (
+    <ServicesProvider services={services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <StatusBar barStyle={isDarkTheme ? 'light-content' : 'dark-content'} />
+            <ErrorBoundary FallbackComponent={RecoveryScreen} onError={logRenderError}>
+              <RootStack />
+            </ErrorBoundary>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesProvider>
+  );
+}
