@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { decodePockets, encodePocket, streakSchema } from './streakSchema';
+import { decodePockets, encodePockets, streakSchema } from './streakSchema';
 
 const VALID_STREAK = {
   longestRunStartIndex: 2,
@@ -14,7 +14,7 @@ const VALID_STREAK = {
 test('decodes every encoded pocket to itself', () => {
   const pockets = Array.from({ length: 37 }, (_, pocket) => pocket);
 
-  expect(decodePockets(pockets.map(encodePocket).join(''))).toEqual(pockets);
+  expect(decodePockets(encodePockets(pockets))).toEqual(pockets);
 });
 
 test('decodes the released storage alphabet', () => {

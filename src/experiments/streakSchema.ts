@@ -3,6 +3,8 @@ import * as v from 'valibot';
 /** The character at index `pocket` encodes that pocket. Part of the storage format. */
 const POCKET_ALPHABET = '0123456789abcdefghijklmnopqrstuvwxyzA';
 
+export const MAX_PRECEDING_RUN = 3;
+
 const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 
 const spinSequenceSchema = v.object({
@@ -24,14 +26,14 @@ export const streakSchema = v.object({
   /** The pages of spins that contain the whole longest run. */
   spins: spinSequenceSchema,
   /** Element `i` counts the spins whose `i + 1` preceding spins were all successes. */
-  nextSpinCounts: v.pipe(v.array(nextSpinCountSchema), v.length(3)),
+  nextSpinCounts: v.pipe(v.array(nextSpinCountSchema), v.length(MAX_PRECEDING_RUN)),
 });
 
 export type Streak = v.InferOutput<typeof streakSchema>;
 export type SpinSequence = Streak['spins'];
 
-export function encodePocket(pocket: number): string {
-  return POCKET_ALPHABET[pocket];
+export function encodePockets(pockets: readonly number[]): string {
+  return pockets.map(pocket => POCKET_ALPHABET[pocket]).join('');
 }
 
 export function decodePockets(encodedPockets: string): number[] {

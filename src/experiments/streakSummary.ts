@@ -1,0 +1,33 @@
+import { formatInteger, formatPercentage } from '../format/formatNumber';
+import { createRatio } from '../probability/ratio';
+import { analyzeRun } from './analyzeRun';
+import { analyzeStreak } from './streakAnalysis';
+import type { StreakRun } from './streakRun';
+import { formatMeanRunLength } from './streakWording';
+
+/** The plain text that goes to the share sheet. */
+export function formatStreakSummary(run: StreakRun): string {
+  const { experiment, theoretical } = analyzeRun(run);
+  const { distribution } = analyzeStreak(run);
+  const nextSpinLines = run.streak.nextSpinCounts.flatMap(({ successCount, trialCount }, index) =>
+    trialCount === 0
+      ? []
+      : [`Observed after ${index + 1} in a row: ${formatProportion(successCount, trialCount)}`],
+  );
+  return [
+    'Probability Lab: Streak Lab',
+    `Event: ${experiment.eventLabel}`,
+    `Spins: ${formatInteger(run.sampleSize)}`,
+    `Longest run: ${formatInteger(run.longestRun)}`,
+    `Expected longest run: ${formatMeanRunLength(distribution.mean)}`,
+    `Theoretical: ${formatPercentage(theoretical)} (${theoretical.toFraction()})`,
+    `Observed: ${formatProportion(run.successes, run.sampleSize)}`,
+    ...nextSpinLines,
+    'Every spin is independent. Clusters are a normal part of randomness.',
+  ].join('\n');
+}
+
+function formatProportion(successCount: number, trialCount: number): string {
+  const percentage = formatPercentage(createRatio(successCount, trialCount));
+  return `${percentage} (${formatInteger(successCount)} of ${formatInteger(trialCount)})`;
+}
