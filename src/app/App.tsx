@@ -10,6 +10,7 @@ import { ServicesProvider } from '../services/ServicesProvider';
 import { useIsDarkTheme } from '../ui/theme/colors';
 import { RecoveryScreen } from './RecoveryScreen';
 import { RootStack } from './RootStack';
+import { StorageGate } from './StorageGate';
 
 function logRenderError(error: unknown): void {
   logger.error('Render failed', error);
@@ -23,9 +24,11 @@ export function App({ services }: { services: AppServices }): ReactElement {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <StatusBar barStyle={isDarkTheme ? 'light-content' : 'dark-content'} />
-            <ErrorBoundary FallbackComponent={RecoveryScreen} onError={logRenderError}>
-              <RootStack />
-            </ErrorBoundary>
+            <StorageGate>
+              <ErrorBoundary FallbackComponent={RecoveryScreen} onError={logRenderError}>
+                <RootStack />
+              </ErrorBoundary>
+            </StorageGate>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
