@@ -1,44 +1,61 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Grid } from '../layout/Grid';
 import { AppText } from '../text/AppText';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, RADII } from '../theme/dimensions';
 import type { SelectionProps } from './selection';
 import { Touchable } from './Touchable';
 
-/** A wrapping row of single-choice chips. */
+const CHIP_GAP = 6;
+
+interface ChipGroupProps<Value> extends SelectionProps<Value> {
+  /** Makes the chips equal in width. Without it they fit their labels and wrap. */
+  columnCount?: number;
+}
+
 export function ChipGroup<Value>({
   label,
   options,
   selectedValue,
   onSelect,
-}: SelectionProps<Value>): ReactElement {
+  columnCount,
+}: ChipGroupProps<Value>): ReactElement {
   const styles = useStyles();
+  const isGrid = columnCount !== undefined;
+  const chips = options.map((option, index) => {
+    const isSelected = option.value === selectedValue;
+    return (
+      <Touchable
+        key={index}
+        role="radio"
+        aria-label={option.label}
+        aria-checked={isSelected}
+        onPress={() => onSelect(option.value)}
+        style={[styles.chip, isGrid && styles.gridChip, isSelected && styles.selectedChip]}
+      >
+        <AppText preset="label" color={isSelected ? 'onPrimary' : 'text'} align="center">
+          {option.label}
+        </AppText>
+      </Touchable>
+    );
+  });
+
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option, index) => {
-        const isSelected = option.value === selectedValue;
-        return (
-          <Touchable
-            key={index}
-            role="radio"
-            aria-label={option.label}
-            aria-checked={isSelected}
-            onPress={() => onSelect(option.value)}
-            style={[styles.chip, isSelected && styles.selectedChip]}
-          >
-            <AppText preset="label" color={isSelected ? 'onPrimary' : 'text'} align="center">
-              {option.label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+    <View role="radiogroup" aria-label={label} style={!isGrid && styles.wrappingRow}>
+      {isGrid ? (
+        <Grid columnCount={columnCount} gap={CHIP_GAP}>
+          {chips}
+        </Grid>
+      ) : (
+        chips
+      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: CHIP_GAP },
   chip: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -49,5 +66,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.sm,
     backgroundColor: colors.surfaceMuted,
   },
+  gridChip: { paddingHorizontal: 2 },
   selectedChip: { backgroundColor: colors.primary },
 }));

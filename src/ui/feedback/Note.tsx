@@ -11,15 +11,21 @@ interface NoteProps {
   text: string;
   icon?: LucideIcon;
   color?: ColorName;
+  preset?: 'caption' | 'label';
 }
 
-export function Note({ text, icon: Icon = Info, color = 'textMuted' }: NoteProps): ReactElement {
+export function Note({
+  text,
+  icon: Icon = Info,
+  color = 'textMuted',
+  preset = 'caption',
+}: NoteProps): ReactElement {
   const colors = useColors();
   const displayScale = useDisplayScale();
   return (
     <View style={styles.note}>
       <Icon size={17 * displayScale} color={colors[color]} />
-      <AppText preset="caption" color={color} style={styles.text}>
+      <AppText preset={preset} color={color} style={styles.text}>
         {text}
       </AppText>
     </View>
