@@ -16,6 +16,8 @@ const HERMES_PATHS: Partial<Record<NodeJS.Platform, string>> = {
 // The globals that React Native defines and the bare VM does not.
 const PRELUDE = `
   globalThis.console = { log: print, info: print, warn: print, error: print };
+  // Built into current Hermes. tinybase constructs one on import, and the app never calls it.
+  globalThis.TextEncoder = function () {};
   globalThis.performance = { now: Date.now };
 `;
 
