@@ -1,11 +1,6 @@
 import { countCombinations } from './combinatorics';
 import { calculateComplement, convertToNumber, type Ratio } from './ratio';
-
-/** An inclusive range with 0 <= minCount <= maxCount <= trialCount. */
-export interface SuccessCountRange {
-  minCount: number;
-  maxCount: number;
-}
+import type { CountRange } from './usualRange';
 
 /** (1 − p)^n */
 export function calculateNoSuccessProbability(trialCount: number, probability: Ratio): Ratio {
@@ -37,12 +32,13 @@ export function findTrialCountAboveHalf(probability: Ratio, maxTrialCount: numbe
 
 /**
  * The sum of C(n, k) × p^k × (1 − p)^(n − k) over the range, as integers over one denominator.
+ * Requires 0 <= minCount <= maxCount <= trialCount.
  * Horner's form avoids multiplying two 20,000-bit powers for every term.
  */
 export function calculateBinomialProbability(
   trialCount: number,
   probability: Ratio,
-  { minCount, maxCount }: SuccessCountRange,
+  { minCount, maxCount }: CountRange,
 ): Ratio {
   const successWeight = probability.n;
   const failureWeight = probability.d - probability.n;

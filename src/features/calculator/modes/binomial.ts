@@ -5,9 +5,9 @@ import { parseCount, parseProbability } from '../../../format/parseNumber';
 import {
   approximateBinomialDistribution,
   calculateBinomialProbability,
-  type SuccessCountRange,
 } from '../../../probability/binomial';
 import { calculateSquareRoot } from '../../../probability/squareRoot';
+import type { CountRange } from '../../../probability/usualRange';
 import {
   createProbabilityAnswer,
   formatTryCount,
@@ -37,12 +37,12 @@ export interface BinomialResult {
   answer: ProbabilityAnswer;
   meanText: string;
   standardDeviationText: string;
-  range: SuccessCountRange;
+  range: CountRange;
   /** The probability of each success count, for drawing only. */
   distribution: number[];
 }
 
-interface BinomialEvent extends SuccessCountRange {
+interface BinomialEvent extends CountRange {
   label: string;
   symbol: string;
 }
@@ -93,7 +93,7 @@ function createEvent(
   }
 }
 
-function formatSum({ minCount, maxCount }: SuccessCountRange): string {
+function formatSum({ minCount, maxCount }: CountRange): string {
   const terms = Array.from(
     { length: maxCount - minCount + 1 },
     (_, index) => `P(${minCount + index})`,
@@ -117,7 +117,7 @@ function listFormulaLines({ trialCount, probability, event, notation }: Binomial
       ];
 }
 
-export function calculateBinomialResult(problem: BinomialProblem): BinomialResult {
+function calculateBinomialResult(problem: BinomialProblem): BinomialResult {
   const { trialCount, probability, event, notation } = problem;
   const eventProbability = calculateBinomialProbability(trialCount, probability, event);
   const mean = probability.mul(trialCount);
