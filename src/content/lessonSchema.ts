@@ -1,16 +1,18 @@
 import * as v from 'valibot';
 import { labSetupSchema } from '../experiments/labSetup';
+import { createIntegerSchema } from '../experiments/validation';
+import { MAX_SAMPLE_SIZE, MIN_SAMPLE_SIZE } from '../format/parseNumber';
 import { idSchema, textSchema } from './fieldSchemas';
 import { illustrationNameSchema } from './figureSchema';
 import { stepSchema } from './stepSchema';
 
-const positiveIntegerSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
+const positiveIntegerSchema = createIntegerSchema(1, Infinity);
 
 const relatedLabSchema = v.variant('type', [
   v.strictObject({
     type: v.literal('lab'),
     setup: labSetupSchema,
-    sampleSize: positiveIntegerSchema,
+    sampleSize: createIntegerSchema(MIN_SAMPLE_SIZE, MAX_SAMPLE_SIZE),
   }),
   v.strictObject({ type: v.literal('streakLab') }),
 ]);

@@ -14,9 +14,15 @@ export interface GlossaryMatch {
 
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
-/** Removes case and accents, and maps hyphens to spaces so that "two way" finds "two-way". */
+/** Removes the differences that depend on typing: case, accents, hyphens and curly quotes. */
 function normalizeText(text: string): string {
-  return text.normalize('NFD').replace(COMBINING_MARKS, '').replace(/-/g, ' ').toLowerCase();
+  return text
+    .normalize('NFD')
+    .replace(COMBINING_MARKS, '')
+    .replace(/-/g, ' ')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .toLowerCase();
 }
 
 function findMatchRanges(text: string, normalizedQuery: string): MatchRange[] {
