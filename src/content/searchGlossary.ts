@@ -13,6 +13,7 @@ export interface GlossaryMatch {
 }
 
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const LAST_ASCII_CHARACTER = '\u007f';
 
 /** Removes the differences that depend on typing: case, accents, hyphens and curly quotes. */
 function normalizeText(text: string): string {
@@ -25,6 +26,18 @@ function normalizeText(text: string): string {
     .toLowerCase();
 }
 
+/** Normalisation changes the length, so map each normalised index to its index in `text`. */
+function mapSourceIndexes(text: string): number[] {
+  return text
+    .split('')
+    .flatMap((character, index) =>
+      character <= LAST_ASCII_CHARACTER
+        ? index
+        : Array<number>(normalizeText(character).length).fill(index),
+    )
+    .concat(text.length);
+}
+
 function findMatchRanges(text: string, normalizedQuery: string): MatchRange[] {
   const normalizedText = normalizeText(text);
   let matchIndex = normalizedText.indexOf(normalizedQuery);
@@ -32,12 +45,7 @@ function findMatchRanges(text: string, normalizedQuery: string): MatchRange[] {
     return [];
   }
 
-  // Normalisation changes the length, so map each normalised index to its index in `text`.
-  const sourceIndexes = text
-    .split('')
-    .flatMap((character, index) => Array<number>(normalizeText(character).length).fill(index))
-    .concat(text.length);
-
+  const sourceIndexes = mapSourceIndexes(text);
   const ranges: MatchRange[] = [];
   while (matchIndex !== -1) {
     const endIndex = matchIndex + normalizedQuery.length;
