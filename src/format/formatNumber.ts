@@ -1,5 +1,3 @@
-import type Fraction from 'fraction.js';
-
 import { reduceRatio, type Ratio } from '../probability/ratio';
 
 const DECIMAL_PLACES = 4;
@@ -8,6 +6,11 @@ const SIGNIFICANT_DIGITS = 3;
 const MAX_LEADING_PLACES = 8;
 const MAX_DENOMINATOR = 999_999_999_999n;
 const MINUS_SIGN = '−';
+
+/** A Ratio, or a Fraction of either sign, which holds that sign in `s`. */
+interface SignedRatio extends Ratio {
+  readonly s?: bigint;
+}
 
 function getPowerOfTen(exponent: number): bigint {
   return 10n ** BigInt(exponent);
@@ -91,9 +94,9 @@ export function formatPointDifference(first: Ratio, second: Ratio): string {
 }
 
 /** Any signed quantity: "3.5", "−0.3333" or "16,666.67". A non-zero value never prints as 0. */
-export function formatNumber(value: Fraction, placeCount = DECIMAL_PLACES): string {
+export function formatNumber(value: SignedRatio, placeCount = DECIMAL_PLACES): string {
   const text = formatMagnitude(value, placeCount, MAX_LEADING_PLACES);
-  if (value.gte(0)) {
+  if (value.s !== -1n) {
     return text;
   }
   return text.startsWith('<') ? text.replace('<', `>${MINUS_SIGN}`) : `${MINUS_SIGN}${text}`;
