@@ -1,9 +1,8 @@
 import { formatInteger, formatPercentage } from '../format/formatNumber';
-import { createRatio } from '../probability/ratio';
 import { analyzeRun } from './analyzeRun';
 import { analyzeStreak } from './streakAnalysis';
 import type { StreakRun } from './streakRun';
-import { formatMeanRunLength } from './streakWording';
+import { formatMeanRunLength, formatObservedProportion } from './streakWording';
 
 /** The plain text that goes to the share sheet. */
 export function formatStreakSummary(run: StreakRun): string {
@@ -12,7 +11,9 @@ export function formatStreakSummary(run: StreakRun): string {
   const nextSpinLines = run.streak.nextSpinCounts.flatMap(({ successCount, trialCount }, index) =>
     trialCount === 0
       ? []
-      : [`Observed after ${index + 1} in a row: ${formatProportion(successCount, trialCount)}`],
+      : [
+          `Observed after ${index + 1} in a row: ${formatObservedProportion(successCount, trialCount)}`,
+        ],
   );
   return [
     'Probability Lab: Streak Lab',
@@ -21,13 +22,8 @@ export function formatStreakSummary(run: StreakRun): string {
     `Longest run: ${formatInteger(run.longestRun)}`,
     `Expected longest run: ${formatMeanRunLength(distribution.mean)}`,
     `Theoretical: ${formatPercentage(theoretical)} (${theoretical.toFraction()})`,
-    `Observed: ${formatProportion(run.successes, run.sampleSize)}`,
+    `Observed: ${formatObservedProportion(run.successes, run.sampleSize)}`,
     ...nextSpinLines,
     'Every spin is independent. Clusters are a normal part of randomness.',
   ].join('\n');
-}
-
-function formatProportion(successCount: number, trialCount: number): string {
-  const percentage = formatPercentage(createRatio(successCount, trialCount));
-  return `${percentage} (${formatInteger(successCount)} of ${formatInteger(trialCount)})`;
 }

@@ -25,6 +25,12 @@ export function describeApproximation(approximation: number | null): string {
     : `Approximation: ${formatMeanRunLength(approximation)}`;
 }
 
+/** "40% (2 of 5)" */
+export function formatObservedProportion(successCount: number, trialCount: number): string {
+  const percentage = formatPercentage(createRatio(successCount, trialCount));
+  return `${percentage} (${formatInteger(successCount)} of ${formatInteger(trialCount)})`;
+}
+
 /** "Spins 86 to 93" or "Spin 5", numbered from 1. */
 export function formatSpinRange(startIndex: number, spinCount: number): string {
   const firstText = formatInteger(startIndex + 1);

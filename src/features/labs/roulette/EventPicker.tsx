@@ -1,0 +1,110 @@
+import { type ReactElement, useState } from 'react';
+import type { RouletteParams } from '../../../experiments/labs/roulette';
+import { POCKET_COUNT } from '../../../experiments/labs/rouletteWheel';
+import { Button } from '../../../ui/controls/Button';
+import { ChipGroup } from '../../../ui/controls/ChipGroup';
+import { FieldError } from '../../../ui/controls/FieldError';
+import { FieldRow } from '../../../ui/controls/FieldRow';
+import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
+import { announceMessage } from '../../../ui/feedback/useAnnouncement';
+import { Card } from '../../../ui/layout/Card';
+import { AppText } from '../../../ui/text/AppText';
+import { describeEvent } from './describeEvent';
+import {
+  EVENT_KIND_OPTIONS,
+  type EventKind,
+  getGroupOptions,
+  getInitialParams,
+  KIND_BY_EVENT,
+} from './eventKinds';
+import { PocketGrid } from './PocketGrid';
+
+interface EventPickerProps {
+  params: RouletteParams;
+  onChange: (params: RouletteParams) => void;
+}
+
+export function EventPicker({ params, onChange }: EventPickerProps): ReactElement {
+  // Each kind keeps its last event, so that a look at another kind loses no custom pockets.
+  const [paramsByKind, setParamsByKind] = useState<Partial<Record<EventKind, RouletteParams>>>({});
+  const kind = KIND_BY_EVENT[params.event];
+
+  function changeEvent(nextParams: RouletteParams): void {
+    const { label, probabilityText } = describeEvent(nextParams);
+    announceMessage(`${label}: ${probabilityText}`);
+    onChange(nextParams);
+  }
+
+  function selectKind(nextKind: EventKind): void {
+    const nextParamsByKind = { ...paramsByKind, [kind]: params };
+    setParamsByKind(nextParamsByKind);
+    changeEvent(nextParamsByKind[nextKind] ?? getInitialParams(nextKind, params));
+  }
+
+  return (
+    <Card
+      title="Event"
+      titleAccessory={
+        <AppText preset="label" color="primary">
+          {describeEvent(params).probabilityText}
+        </AppText>
+      }
+    >
+      <ChipGroup
+        label="Event type"
+        options={EVENT_KIND_OPTIONS}
+        selectedValue={kind}
+        onSelect={selectKind}
+      />
+      <EventChoice params={params} onChange={changeEvent} />
+    </Card>
+  );
+}
+
+/** Chooses among the events of the current kind. */
+function EventChoice({ params, onChange }: EventPickerProps): ReactElement {
+  if (params.event === 'single') {
+    return (
+      <PocketGrid
+        selectedPockets={params.pockets}
+        allowsMultiple={false}
+        onPress={pocket => onChange({ event: 'single', pockets: [pocket] })}
+      />
+    );
+  }
+  if (params.event === 'custom') {
+    const { pockets } = params;
+    return (
+      <>
+        <FieldRow label={`${pockets.length} of ${POCKET_COUNT} chosen`}>
+          <Button
+            variant="link"
+            label="Clear all"
+            isDisabled={pockets.length === 0}
+            onPress={() => onChange({ event: 'custom', pockets: [] })}
+          />
+        </FieldRow>
+        <PocketGrid
+          selectedPockets={pockets}
+          allowsMultiple
+          onPress={pocket => onChange({ event: 'custom', pockets: togglePocket(pockets, pocket) })}
+        />
+        <FieldError message={describeEvent(params).errorMessage} />
+      </>
+    );
+  }
+  return (
+    <SegmentedControl
+      label="Event"
+      options={getGroupOptions(KIND_BY_EVENT[params.event])}
+      selectedValue={params.event}
+      onSelect={event => onChange({ event })}
+    />
+  );
+}
+
+function togglePocket(pockets: readonly number[], pocket: number): number[] {
+  return pockets.includes(pocket)
+    ? pockets.filter(selectedPocket => selectedPocket !== pocket)
+    : [...pockets, pocket];
+}

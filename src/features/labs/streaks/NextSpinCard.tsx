@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { StreakRun } from '../../../experiments/streakRun';
+import { formatObservedProportion } from '../../../experiments/streakWording';
+import { FrequencyBar } from '../../../ui/charts/FrequencyBar';
+import { LegendItem } from '../../../ui/charts/LegendItem';
+import { Card } from '../../../ui/layout/Card';
+import { AppText } from '../../../ui/text/AppText';
+import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
+import { SPACING } from '../../../ui/theme/dimensions';
+import { describeEvent } from '../roulette/describeEvent';
+
+/** How often the event occurred overall, and straight after 1, 2 and 3 successes in a row. */
+export function NextSpinCard({ run }: { run: StreakRun }): ReactElement {
+  const styles = useStyles();
+  const { params, theoreticalP } = run.config;
+  const { probabilityText } = describeEvent(params);
+  const rows = [
+    { label: 'All spins', successCount: run.successes, trialCount: run.sampleSize },
+    ...run.streak.nextSpinCounts.map((counts, index) => ({
+      label: `After ${index + 1} in a row`,
+      ...counts,
+    })),
+  ].map(({ label, successCount, trialCount }) => ({
+    label,
+    proportion: trialCount === 0 ? 0 : successCount / trialCount,
+    valueText:
+      trialCount === 0 ? 'No such spins' : formatObservedProportion(successCount, trialCount),
+  }));
+  const maxValue = Math.max(Math.min(1, 1.5 * theoreticalP), ...rows.map(row => row.proportion));
+
+  return (
+    <Card title="Does a run change the next spin?">
+      <AppText>{`No. Whatever came before, the chance is ${probabilityText}. Here is how often the event occurred:`}</AppText>
+      {rows.map(({ label, proportion, valueText }) => (
+        <View
+          key={label}
+          accessible
+          role="img"
+          aria-label={`${label}: ${valueText}`}
+          style={styles.row}
+        >
+          <View style={styles.labels}>
+            <AppText preset="label">{label}</AppText>
+            <AppText preset="caption" color="textMuted">
+              {valueText}
+            </AppText>
+          </View>
+          <View style={styles.track}>
+            <FrequencyBar
+              value={proportion}
+              markValue={theoreticalP}
+              maxValue={maxValue}
+              color="observed"
+            />
+          </View>
+        </View>
+      ))}
+      <LegendItem
+        label="Theoretical. Rows with fewer spins tend to stray further from it."
+        color="primary"
+        swatch="verticalMark"
+      />
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: { gap: SPACING.xs },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  track: { flexDirection: 'row', borderRadius: 6, backgroundColor: colors.surfaceMuted },
+}));
