@@ -2,6 +2,7 @@ import { range, sort } from 'd3-array';
 
 import type { AppServices } from '../src/services/AppServices';
 import { openStorage, type AppStorage } from '../src/storage/appStorage';
+import type { DatabaseDriver } from '../src/storage/database';
 import { createTestRun } from './createTestRun';
 
 export const SAMPLE_RUN = createTestRun({ seed: 1000 });
@@ -51,4 +52,14 @@ export async function seedRunCopies(services: AppServices, runCount: number) {
     runIds.forEach(id => storage.saveRun({ ...SAMPLE_RUN, id }));
   });
   return runIds;
+}
+
+/** Runs `sql` on a connection of its own, bypassing the app's storage. */
+export async function executeSql(driver: DatabaseDriver, sql: string) {
+  const database = await driver.openDatabase();
+  await database.execute('BEGIN');
+  const rows = await database.execute(sql);
+  await database.execute('COMMIT');
+  database.close();
+  return rows;
 }

@@ -1,6 +1,40 @@
-import { interceptDriver, type Interceptor } from '../preview/interceptDriver';
-import type { DatabaseDriver } from '../src/storage/database';
+import type { Database, DatabaseDriver } from '../src/storage/database';
 import { createTestServices } from './createTestServices';
+
+/**
+ * Runs before each driver call: an SQL statement, 'openDatabase' or 'deleteDatabase'.
+ * Throwing fails the call, and a pending promise delays it.
+ */
+type Interceptor = (call: string, database?: Database) => unknown;
+
+function interceptDriver(driver: DatabaseDriver, intercept: Interceptor): DatabaseDriver {
+  return {
+    async openDatabase() {
+      await intercept('openDatabase');
+      const database = await driver.openDatabase();
+      return {
+        async execute(sql, parameters) {
+          await intercept(sql, database);
+          return database.execute(sql, parameters);
+        },
+        close: () => database.close(),
+      };
+    },
+
+    async deleteDatabase() {
+      await intercept('deleteDatabase');
+      await driver.deleteDatabase();
+    },
+  };
+}
+
+export function failCalls(callPattern: RegExp, message = 'disk I/O error'): Interceptor {
+  return call => {
+    if (callPattern.test(call)) {
+      throw new Error(message);
+    }
+  };
+}
 
 /** `setInterceptor()` with no argument ends the fault. */
 export function createFaultyServices(services = createTestServices()) {
@@ -27,14 +61,4 @@ export function createBreakpoint(callPattern: RegExp) {
     }
   };
   return { interceptor, reached, resume };
-}
-
-/** Runs `sql` on a connection of its own, bypassing the app's storage. */
-export async function executeSql(driver: DatabaseDriver, sql: string) {
-  const database = await driver.openDatabase();
-  await database.execute('BEGIN');
-  const rows = await database.execute(sql);
-  await database.execute('COMMIT');
-  database.close();
-  return rows;
 }

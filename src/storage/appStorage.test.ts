@@ -1,17 +1,17 @@
 import { range } from 'd3-array';
 
-import { failCalls } from '../../preview/interceptDriver';
 import { createTestRun } from '../../test/createTestRun';
 import { createTestServices } from '../../test/createTestServices';
 import { createInMemoryDriver, createInMemoryFile } from '../../test/inMemoryDatabase';
 import {
   SAMPLE_RUN,
+  executeSql,
   loadStorageContent,
   saveSampleRecords,
   seedRunCopies,
   seedStorage,
 } from '../../test/seedStorage';
-import { createFaultyServices, executeSql } from '../../test/storageFaults';
+import { createFaultyServices, failCalls } from '../../test/storageFaults';
 import { logger } from '../logging/logger';
 import { createUnsavedStorage, openStorage } from './appStorage';
 import { FORMAT_VERSION } from './migrations';

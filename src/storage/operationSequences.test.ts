@@ -1,10 +1,9 @@
 import { range } from 'd3-array';
 import fc from 'fast-check';
 
-import { failCalls } from '../../preview/interceptDriver';
 import { createTestRun } from '../../test/createTestRun';
 import { getStorageContent, loadStorageContent } from '../../test/seedStorage';
-import { createFaultyServices } from '../../test/storageFaults';
+import { createFaultyServices, failCalls } from '../../test/storageFaults';
 import { openStorage } from './appStorage';
 
 // Few ids, so that operations often collide on one row.

@@ -37,6 +37,8 @@ export interface ProgressOperations {
   listChallengeAttempts(): readonly ChallengeAttempt[];
   markEducationNoticeSeen(): void;
   getAppState(): AppState;
+  /** Whether any lesson progress or challenge attempt is stored, valid or not. */
+  hasProgress(): boolean;
   /** Counts the invalid rows of every table but runs. */
   countSkippedProgressRecords(): number;
 }
@@ -106,6 +108,11 @@ export function createProgressOperations(
 
     markEducationNoticeSeen() {
       updateAppState({ seenEducationNotice: true });
+    },
+
+    hasProgress() {
+      const { lessonProgress, challengeAttempts } = userData.tables;
+      return lessonProgress.getRowCount() + challengeAttempts.getRowCount() > 0;
     },
 
     countSkippedProgressRecords() {

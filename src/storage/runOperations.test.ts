@@ -1,8 +1,7 @@
-import { failCalls } from '../../preview/interceptDriver';
 import { createTestRun } from '../../test/createTestRun';
 import { createTestServices } from '../../test/createTestServices';
 import { seedRunCopies } from '../../test/seedStorage';
-import { createBreakpoint, createFaultyServices } from '../../test/storageFaults';
+import { createBreakpoint, createFaultyServices, failCalls } from '../../test/storageFaults';
 import { openStorage, type AppStorage } from './appStorage';
 import { MAX_RUN_COUNT } from './runOperations';
 

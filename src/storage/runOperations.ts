@@ -15,6 +15,9 @@ export interface RunOperations {
   deleteRun(runId: string): void;
   /** Undoes deleteRun. Does nothing after a reset. */
   restoreRun(runId: string): void;
+  /** The runs that restoreRun can restore, until discardDeletedRuns is called. */
+  listDeletedRuns(): readonly ExperimentRun[];
+  discardDeletedRuns(): void;
   getRun(runId: string): ExperimentRun | undefined;
   getRunSaveStatus(runId: string): RunSaveStatus | undefined;
   /** Includes invalid rows, so that it validates nothing. */
@@ -54,21 +57,26 @@ export function createRunOperations(userData: UserData): RunOperations {
     },
 
     deleteRun(runId) {
-      const { runs, deletedRuns } = userData.tables;
-      const run = runs.getRecord(runId);
+      const { tables } = userData;
+      const run = tables.runs.getRecord(runId);
       if (run !== undefined) {
-        deletedRuns.set(runId, run);
-        runs.deleteRecord(runId);
+        tables.deletedRuns = [...tables.deletedRuns, run];
+        tables.runs.deleteRecord(runId);
       }
     },
 
     restoreRun(runId) {
-      const { runs, deletedRuns } = userData.tables;
-      const run = deletedRuns.get(runId);
+      const { tables } = userData;
+      const run = tables.deletedRuns.find(({ id }) => id === runId);
       if (run !== undefined) {
-        deletedRuns.delete(runId);
-        runs.setRecord(runId, run);
+        tables.deletedRuns = tables.deletedRuns.filter(({ id }) => id !== runId);
+        tables.runs.setRecord(runId, run);
       }
+    },
+
+    discardDeletedRuns() {
+      userData.tables.deletedRuns = [];
+      userData.notifyListeners();
     },
 
     getRunSaveStatus(runId) {
@@ -83,6 +91,7 @@ export function createRunOperations(userData: UserData): RunOperations {
         : 'unavailable';
     },
 
+    listDeletedRuns: () => userData.tables.deletedRuns,
     getRunCount: () => userData.tables.runs.getRowCount(),
     listRuns: () => userData.tables.runs.listRecords(),
     validateRuns: maxRunCount => userData.tables.runs.validateRows(maxRunCount),

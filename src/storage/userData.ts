@@ -22,8 +22,8 @@ interface Tables {
   appState: RecordTable<AppState>;
   /** In memory only: runs that a full history rejected, by id. */
   rejectedRuns: Map<string, ExperimentRun>;
-  /** In memory only: runs that Undo can restore, by id. */
-  deletedRuns: Map<string, ExperimentRun>;
+  /** In memory only: runs that Undo can restore. */
+  deletedRuns: readonly ExperimentRun[];
 }
 
 /** The records in memory. A change is visible at once and is written to disk afterwards. */
@@ -76,7 +76,7 @@ export class UserData {
       ),
       appState: new RecordTable(store, 'appState', appStateSchema, onChange),
       rejectedRuns: new Map(),
-      deletedRuns: new Map(),
+      deletedRuns: [],
     };
   }
 }

@@ -3,19 +3,19 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 import type { ExperimentRun } from '../../experiments/experimentRun';
 
-export interface RunDay<Run = ExperimentRun> {
+export interface RunDay {
   /** The start of the day in the device's current time zone. */
   date: Date;
-  runs: Run[];
+  runs: ExperimentRun[];
 }
 
 /** Days, and the runs within a day, are newest first by createdAt. */
-export function groupRunsByDay<Run extends ExperimentRun>(runs: readonly Run[]): RunDay<Run>[] {
+export function groupRunsByDay(runs: readonly ExperimentRun[]): RunDay[] {
   const entries = runs
     .map(run => ({ run, time: Date.parse(run.createdAt) }))
     .sort((first, second) => second.time - first.time || descending(first.run.id, second.run.id));
 
-  const days: RunDay<Run>[] = [];
+  const days: RunDay[] = [];
   let dayStartTime = Infinity;
   for (const { run, time } of entries) {
     if (time < dayStartTime) {

@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getChallenges } from '../../content/challenges';
+import { getLessons } from '../../content/lessons';
+import { useBestAttemptByChallengeId, useProgressByLessonId } from '../../storage/hooks';
+import { Illustration } from '../../ui/illustrations/Illustration';
+import { Card } from '../../ui/layout/Card';
+import { Grid } from '../../ui/layout/Grid';
+import { useWindowClass } from '../../ui/layout/useWindowClass';
+import { AppText } from '../../ui/text/AppText';
+import { SPACING } from '../../ui/theme/dimensions';
+import { ProgressRing } from './ProgressRing';
+
+export function ProgressTiles(): ReactElement {
+  const { isNarrow, hasLargeText } = useWindowClass();
+  const progressByLessonId = useProgressByLessonId();
+  const bestAttempts = useBestAttemptByChallengeId();
+
+  // Counted from the content, because stored progress can name a removed lesson or challenge.
+  const lessons = getLessons();
+  const challenges = getChallenges();
+  const completedCount = lessons.filter(
+    ({ id }) => progressByLessonId.get(id)?.status === 'completed',
+  ).length;
+  const attemptedCount = challenges.filter(({ id }) => bestAttempts.has(id)).length;
+  const iconSize = isNarrow ? 36 : 48;
+
+  return (
+    <Grid columnCount={hasLargeText ? 1 : 2}>
+      <ProgressTile title="Lessons" verb="completed" count={completedCount} total={lessons.length}>
+        <ProgressRing progress={completedCount / lessons.length} size={iconSize} />
+      </ProgressTile>
+      <ProgressTile
+        title="Challenges"
+        verb="taken"
+        count={attemptedCount}
+        total={challenges.length}
+      >
+        <Illustration name="target" size={iconSize} />
+      </ProgressTile>
+    </Grid>
+  );
+}
+
+interface ProgressTileProps {
+  title: string;
+  /** Ends the accessible name: "Lessons: 2 of 12 completed". */
+  verb: string;
+  count: number;
+  total: number;
+  children: ReactNode;
+}
+
+function ProgressTile({ title, verb, count, total, children }: ProgressTileProps): ReactElement {
+  const countText = `${count} of ${total}`;
+  return (
+    <View accessible role="group" aria-label={`${title}: ${countText} ${verb}`}>
+      <Card style={styles.tile}>
+        {children}
+        <View style={styles.text}>
+          <AppText preset="heading">{countText}</AppText>
+          <AppText preset="caption" color="textMuted">
+            {title}
+          </AppText>
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.md, paddingRight: 0 },
+  text: { flex: 1 },
+});
