@@ -1,3 +1,5 @@
+import { bisectLeft } from 'd3-array';
+
 // Part of the storage format: a stored run holds only the success count at each of these trial
 // counts. The steps are round numbers, about evenly spaced on a logarithmic axis.
 const DECADE_STEPS = [
@@ -14,9 +16,9 @@ export interface Checkpoint {
   successCount: number;
 }
 
-/** Distinct and ascending, from 1 to sampleSize. */
-export function getCheckpointTrialCounts(sampleSize: number): number[] {
-  return [...CHECKPOINT_TRIAL_COUNTS.filter(trialCount => trialCount < sampleSize), sampleSize];
+/** A run has one checkpoint at each scheduled trial count below sampleSize, and one at sampleSize. */
+export function countCheckpoints(sampleSize: number): number {
+  return bisectLeft(CHECKPOINT_TRIAL_COUNTS, sampleSize) + 1;
 }
 
 /** Pairs each stored success count with its trial count. */
@@ -24,8 +26,9 @@ export function getCheckpoints(run: {
   sampleSize: number;
   checkpoints: readonly number[];
 }): Checkpoint[] {
-  return getCheckpointTrialCounts(run.sampleSize).map((trialCount, index) => ({
-    trialCount,
-    successCount: run.checkpoints[index],
+  const lastIndex = run.checkpoints.length - 1;
+  return run.checkpoints.map((successCount, index) => ({
+    trialCount: index === lastIndex ? run.sampleSize : CHECKPOINT_TRIAL_COUNTS[index],
+    successCount,
   }));
 }

@@ -1,7 +1,6 @@
 import type { Experiment } from './experiment';
 
-const MAX_TRIALS_PER_CHUNK = 5_000;
-const MAX_DRAWS_PER_CHUNK = 10_000;
+const MAX_DRAWS_PER_CHUNK = 5_000;
 
 /** A simulation that the run machine advances chunk by chunk. */
 export interface ChunkedJob<Result> {
@@ -14,5 +13,5 @@ export interface ChunkedJob<Result> {
 }
 
 export function getChunkSize({ drawCount }: Experiment): number {
-  return Math.min(MAX_TRIALS_PER_CHUNK, Math.floor(MAX_DRAWS_PER_CHUNK / drawCount));
+  return Math.floor(MAX_DRAWS_PER_CHUNK / drawCount);
 }

@@ -7,6 +7,12 @@ import type { Card } from './labs/deck';
 /** Returns a uniform value in [0, 1). */
 export type RandomNumberGenerator = () => number;
 
+/**
+ * Simulates one trial and returns its outcomeIndex. It should read no import and no global: Metro
+ * compiles each use of an import to a require() call, and Hermes looks up `Math` on every use.
+ */
+export type Sampler = (generateRandomNumber: RandomNumberGenerator) => number;
+
 export interface Outcome {
   label: string;
   /** Unreduced: the outcomes of an experiment share one denominator. */
@@ -41,8 +47,8 @@ export interface Experiment {
   /** Draws in one trial. Each draw uses one random number. */
   drawCount: number;
   /** Simulates the mechanism draw by draw, and never reads `outcomes`. */
-  sampleOutcomeIndex(generateRandomNumber: RandomNumberGenerator): number;
-  /** The trial that sampleOutcomeIndex simulates from these `drawCount` random numbers. */
+  sampleOutcomeIndex: Sampler;
+  /** The latest trial, given the `drawCount` random numbers that it was sampled from. */
   describeTrial(randomNumbers: readonly number[]): Trial;
   /** How the theoretical value is calculated. The last formula ends in that value. */
   describeWorking(): WorkingStep[];
@@ -57,9 +63,4 @@ export function sumProbabilities(outcomes: readonly Pick<Outcome, 'probability'>
 export function calculateTheoreticalProbability({ outcomes }: Experiment): Fraction {
   const successOutcomes = outcomes.filter(outcome => outcome.isSuccess);
   return new Fraction(successOutcomes.length === 0 ? 0 : sumProbabilities(successOutcomes));
-}
-
-export function replayRandomNumbers(randomNumbers: readonly number[]): RandomNumberGenerator {
-  let index = 0;
-  return () => randomNumbers[index++];
 }

@@ -1,15 +1,14 @@
 import * as v from 'valibot';
 
 import { MAX_SAMPLE_SIZE, MIN_SAMPLE_SIZE } from '../format/parseNumber';
-import { getCheckpointTrialCounts } from './checkpoints';
+import { countCheckpoints } from './checkpoints';
 import { labSetupSchema } from './labSetup';
 import { probabilityTextSchema } from './probabilityText';
 import { streakSchema } from './streakSchema';
-import { createIntegerArraySchema, createIntegerSchema } from './validation';
+import { createIntegerArraySchema, createIntegerSchema, proportionSchema } from './validation';
 
 export const sampleSizeSchema = createIntegerSchema(MIN_SAMPLE_SIZE, MAX_SAMPLE_SIZE);
 
-const proportionSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
 const countSchema = createIntegerSchema(0, MAX_SAMPLE_SIZE);
 const countsSchema = createIntegerArraySchema(0, MAX_SAMPLE_SIZE);
 
@@ -33,11 +32,15 @@ export const experimentRunSchema = v.pipe(
     absError: v.nullable(proportionSchema),
     /** Trial counts by outcomeIndex. */
     counts: countsSchema,
-    /** Success counts at getCheckpointTrialCounts(sampleSize). */
+    /** Success counts. getCheckpoints pairs them with their trial counts. */
     checkpoints: countsSchema,
     longestRun: v.optional(countSchema),
     streak: v.optional(streakSchema),
-    createdAt: v.pipe(v.string(), v.isoTimestamp()),
+    createdAt: v.pipe(
+      v.string(),
+      v.isoTimestamp(),
+      v.check(text => !Number.isNaN(Date.parse(text)), 'Date cannot parse createdAt'),
+    ),
   }),
   v.check(
     ({ counts, sampleSize }) => counts.reduce((total, count) => total + count, 0) === sampleSize,
@@ -45,7 +48,7 @@ export const experimentRunSchema = v.pipe(
   ),
   v.check(
     ({ checkpoints, sampleSize, successes }) =>
-      checkpoints.length === getCheckpointTrialCounts(sampleSize).length &&
+      checkpoints.length === countCheckpoints(sampleSize) &&
       checkpoints[checkpoints.length - 1] === successes &&
       successes <= sampleSize,
     'checkpoints must match sampleSize and end at successes',

@@ -1,8 +1,8 @@
 import { CHECKPOINT_TRIAL_COUNTS } from './checkpoints';
 import {
-  replayRandomNumbers,
   type Experiment,
   type RandomNumberGenerator,
+  type Sampler,
   type Trial,
 } from './experiment';
 import type { ExperimentRun } from './experimentRun';
@@ -29,7 +29,7 @@ export function createSimulation(
 ): Simulation {
   const { outcomes, sampleOutcomeIndex } = experiment;
   const successIndexes = outcomes.flatMap(({ isSuccess }, index) => (isSuccess ? [index] : []));
-  const counts = outcomes.map(() => 0);
+  const counts = new Int32Array(outcomes.length);
   /** The success count at each checkpoint below sampleSize. */
   const passedCheckpoints: number[] = [];
   let sampleSize = 0;
@@ -38,7 +38,7 @@ export function createSimulation(
     return successIndexes.reduce((total, index) => total + counts[index], 0);
   }
 
-  function advanceWith(generator: RandomNumberGenerator, trialCount: number): void {
+  function advanceWith(sampler: Sampler, trialCount: number): void {
     const finalSampleSize = sampleSize + trialCount;
     while (sampleSize < finalSampleSize) {
       if (sampleSize === CHECKPOINT_TRIAL_COUNTS[passedCheckpoints.length]) {
@@ -46,21 +46,22 @@ export function createSimulation(
       }
       const nextCheckpoint = CHECKPOINT_TRIAL_COUNTS[passedCheckpoints.length] ?? Infinity;
       const batchSize = Math.min(nextCheckpoint, finalSampleSize) - sampleSize;
-      tallyTrials(counts, batchSize, sampleOutcomeIndex, generator);
+      tallyTrials(counts, batchSize, sampler, generateRandomNumber);
       sampleSize += batchSize;
     }
   }
 
   return {
-    advance: trialCount => advanceWith(generateRandomNumber, trialCount),
+    advance: trialCount => advanceWith(sampleOutcomeIndex, trialCount),
     advanceAndDescribe: trialCount => {
-      advanceWith(generateRandomNumber, trialCount - 1);
+      advanceWith(sampleOutcomeIndex, trialCount - 1);
       // The same random numbers are counted and described, so the trial shown is the trial counted.
       const randomNumbers = Array.from({ length: experiment.drawCount }, () =>
         generateRandomNumber(),
       );
-      advanceWith(replayRandomNumbers(randomNumbers), 1);
-      const outcomeIndex = sampleOutcomeIndex(replayRandomNumbers(randomNumbers));
+      let drawIndex = 0;
+      const outcomeIndex = sampleOutcomeIndex(() => randomNumbers[drawIndex++]);
+      advanceWith(() => outcomeIndex, 1);
       const { isSuccess } = outcomes[outcomeIndex];
       return { trial: experiment.describeTrial(randomNumbers), outcomeIndex, isSuccess };
     },
@@ -69,7 +70,7 @@ export function createSimulation(
       return {
         sampleSize,
         successes,
-        counts: [...counts],
+        counts: Array.from(counts),
         checkpoints: [...passedCheckpoints, successes],
       };
     },
@@ -78,9 +79,9 @@ export function createSimulation(
 
 // The hot loop reads only parameters: Hermes keeps them in registers, unlike closure variables.
 function tallyTrials(
-  counts: number[],
+  counts: Int32Array,
   trialCount: number,
-  sampleOutcomeIndex: Experiment['sampleOutcomeIndex'],
+  sampleOutcomeIndex: Sampler,
   generateRandomNumber: RandomNumberGenerator,
 ): void {
   for (let trialIndex = 0; trialIndex < trialCount; trialIndex++) {

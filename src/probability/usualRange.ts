@@ -1,12 +1,18 @@
 /** The most probability that the usual range leaves out on each side. */
 export const USUAL_RANGE_TAIL = 0.025;
 
-/** Relative to the probability of the mode. */
-const NEGLIGIBLE_WEIGHT = 1e-10;
+// A weight is a count's probability relative to the mode's, so that no term underflows at large n.
+const NEGLIGIBLE_WEIGHT = 1e-12;
 
 export interface CountRange {
   minCount: number;
   maxCount: number;
+}
+
+interface Binomial {
+  trialCount: number;
+  probability: number;
+  mode: number;
 }
 
 /**
@@ -15,40 +21,31 @@ export interface CountRange {
  */
 export function calculateUsualRange(trialCount: number, probability: number): CountRange {
   const mode = Math.min(trialCount, Math.floor((trialCount + 1) * probability));
-  const upperWeights = listWeightsAbove(mode, trialCount, probability);
+  const successes = { trialCount, probability, mode };
   // Fewer successes than the mode are more failures than trialCount − mode.
-  const lowerWeights = listWeightsAbove(trialCount - mode, trialCount, 1 - probability);
-  const totalWeight = 1 + sumWeights(lowerWeights) + sumWeights(upperWeights);
-  const tailWeight = USUAL_RANGE_TAIL * totalWeight;
+  const failures = { trialCount, probability: 1 - probability, mode: trialCount - mode };
+  const upperWeight = sumAboveMode(successes, Infinity).weightSum;
+  const lowerWeight = sumAboveMode(failures, Infinity).weightSum;
+  const tailWeight = USUAL_RANGE_TAIL * (lowerWeight + 1 + upperWeight);
   return {
-    minCount: mode - countWeightsBeforeTail(lowerWeights, tailWeight),
-    maxCount: mode + countWeightsBeforeTail(upperWeights, tailWeight),
+    minCount: trialCount - sumAboveMode(failures, lowerWeight - tailWeight).lastCount,
+    maxCount: sumAboveMode(successes, upperWeight - tailWeight).lastCount,
   };
 }
 
-/** P(mode + 1), P(mode + 2), … relative to P(mode), so that no term underflows at large n. */
-function listWeightsAbove(mode: number, trialCount: number, probability: number): number[] {
+/** Adds the weights of mode + 1, mode + 2, … until they reach `weightLimit` or are negligible. */
+function sumAboveMode(
+  { trialCount, probability, mode }: Binomial,
+  weightLimit: number,
+): { weightSum: number; lastCount: number } {
   const probabilityRatio = probability / (1 - probability);
-  const weights: number[] = [];
+  let count = mode;
   let weight = 1;
-  for (let count = mode; count < trialCount && weight > NEGLIGIBLE_WEIGHT; count++) {
+  let weightSum = 0;
+  while (count < trialCount && weightSum < weightLimit && weight > NEGLIGIBLE_WEIGHT) {
     weight *= (probabilityRatio * (trialCount - count)) / (count + 1);
-    weights.push(weight);
+    weightSum += weight;
+    count++;
   }
-  return weights;
-}
-
-function sumWeights(weights: readonly number[]): number {
-  return weights.reduce((total, weight) => total + weight, 0);
-}
-
-/** The length of `weights` without its longest suffix that sums to at most `tailWeight`. */
-function countWeightsBeforeTail(weights: readonly number[], tailWeight: number): number {
-  let length = weights.length;
-  let suffixWeight = 0;
-  while (length > 0 && suffixWeight + weights[length - 1] <= tailWeight) {
-    length--;
-    suffixWeight += weights[length];
-  }
-  return length;
+  return { weightSum, lastCount: count };
 }

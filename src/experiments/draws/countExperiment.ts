@@ -2,7 +2,7 @@ import { range } from 'd3-array';
 
 import { createRatio } from '../../probability/ratio';
 import { matchesComparison } from '../comparison';
-import type { Experiment, Trial } from '../experiment';
+import type { Experiment, Sampler, Trial } from '../experiment';
 import { formatCount, type Noun } from '../wording';
 import { describeCountEvent, type CountEvent } from './countEventWording';
 import { describeCountWorking } from './countWorking';
@@ -71,7 +71,7 @@ function createTargetCountSampler({
   targetCount,
   drawCount,
   withReplacement,
-}: TargetDraws): Experiment['sampleOutcomeIndex'] {
+}: TargetDraws): Sampler {
   if (withReplacement) {
     return generateRandomNumber => {
       let drawnTargetCount = 0;

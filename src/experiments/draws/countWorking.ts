@@ -85,12 +85,12 @@ function describeTerms(problem: CountProblem, terms: readonly CountTerm[]): Work
 
 function describeItems({ draws, itemNoun, targetNoun }: CountProblem): string {
   const targets = formatTargets(draws.targetCount, targetNoun);
-  const contents = `You draw from ${formatCount(draws.itemCount, itemNoun)} with ${targets}`;
+  const contents = `You draw from ${formatCount(draws.itemCount, itemNoun)}, including ${targets}`;
   if (draws.drawCount === 1) {
     return `${contents}.`;
   }
   const replacement = draws.withReplacement ? 'goes back' : 'stays out';
-  return `${contents}, and each ${itemNoun.singular} drawn ${replacement}.`;
+  return `${contents}. Each ${itemNoun.singular} drawn ${replacement}.`;
 }
 
 function describeLimits({ targetNoun }: CountProblem, terms: readonly CountTerm[]): string {

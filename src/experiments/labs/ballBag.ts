@@ -46,7 +46,8 @@ export const ballBagParamsSchema = v.pipe(
   }),
   v.forward(
     v.check(
-      ({ balls, drawCount, withReplacement }) => withReplacement || drawCount <= countBalls(balls),
+      ({ balls, drawCount, withReplacement }) =>
+        withReplacement || drawCount <= countBalls(balls) || countBalls(balls) === 0,
       ({ input }) => `The bag holds only ${formatCount(countBalls(input.balls), BALL_NOUN)}`,
     ),
     ['drawCount'],

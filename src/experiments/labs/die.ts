@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { createRatio } from '../../probability/ratio';
 import type { Experiment } from '../experiment';
+import { createUniformSampler } from '../uniformSampler';
 import { createIntegerArraySchema, hasDistinctItems } from '../validation';
 import { formatList } from '../wording';
 import { formatResult } from '../working';
@@ -36,7 +37,7 @@ export function createDieExperiment({ faces }: DieParams): Experiment {
       isSuccess: faces.includes(face),
     })),
     drawCount: 1,
-    sampleOutcomeIndex: generateRandomNumber => Math.floor(generateRandomNumber() * faceCount),
+    sampleOutcomeIndex: createUniformSampler(faceCount),
     describeTrial: ([randomNumber]) => {
       const face = getDieFace(randomNumber);
       return { labType: 'die', face, description: `a ${face}` };

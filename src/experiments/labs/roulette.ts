@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
 import { createRatio } from '../../probability/ratio';
-import type { Experiment, RandomNumberGenerator } from '../experiment';
+import type { Experiment } from '../experiment';
+import { createUniformSampler } from '../uniformSampler';
 import { createIntegerArraySchema, hasDistinctItems } from '../validation';
 import { formatList } from '../wording';
 import {
@@ -49,6 +50,7 @@ export function getEventPockets(params: RouletteParams): readonly number[] {
 
 export function createRouletteExperiment(params: RouletteParams): Experiment {
   const pockets = getEventPockets(params);
+  const samplePocket = createUniformSampler(POCKET_COUNT);
   return {
     eventLabel:
       'pockets' in params ? formatPocketsLabel(pockets) : POCKET_GROUPS[params.event].label,
@@ -72,10 +74,6 @@ export function createRouletteExperiment(params: RouletteParams): Experiment {
       },
     ],
   };
-}
-
-function samplePocket(generateRandomNumber: RandomNumberGenerator): number {
-  return Math.floor(generateRandomNumber() * POCKET_COUNT);
 }
 
 function formatPocketsLabel(pockets: readonly number[]): string {

@@ -4,7 +4,7 @@ import { formatAllDraws } from '../draws/countEventWording';
 import { formatCountExpression } from '../draws/countFormula';
 import { drawItems, formatDraws, type Draws } from '../draws/draws';
 import { describeSum } from '../draws/termWorking';
-import { sumProbabilities, type Experiment, type WorkingStep } from '../experiment';
+import { sumProbabilities, type Experiment, type Sampler, type WorkingStep } from '../experiment';
 import { capitalizeText } from '../wording';
 import { explainNotation, formatEquation, formatResult } from '../working';
 import { countBalls, formatBallGroups, listBallColors, type BallGroup } from './balls';
@@ -57,7 +57,7 @@ function calculateColorProbability(
 function createSampler(
   balls: readonly BallGroup[],
   { drawCount, withReplacement }: Draws,
-): Experiment['sampleOutcomeIndex'] {
+): Sampler {
   const groupIndexes = balls.flatMap(({ count }, groupIndex) =>
     Array<number>(count).fill(groupIndex),
   );

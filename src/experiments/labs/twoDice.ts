@@ -24,6 +24,7 @@ const SUMS = range(MIN_DICE_SUM, MAX_DICE_SUM + 1);
 const PAIR_SUMS = DIE_FACES.flatMap(first => DIE_FACES.map(second => first + second));
 
 export function createTwoDiceExperiment({ comparison, sum: target }: TwoDiceParams): Experiment {
+  const { floor } = Math;
   const faceCount = DIE_FACES.length;
   const successSums = SUMS.filter(sum => matchesComparison(sum, comparison, target));
   const targetText =
@@ -42,8 +43,7 @@ export function createTwoDiceExperiment({ comparison, sum: target }: TwoDicePara
     drawCount: 2,
     // The two zero-based face indexes add up to the sum's outcomeIndex.
     sampleOutcomeIndex: generateRandomNumber =>
-      Math.floor(generateRandomNumber() * faceCount) +
-      Math.floor(generateRandomNumber() * faceCount),
+      floor(generateRandomNumber() * faceCount) + floor(generateRandomNumber() * faceCount),
     describeTrial: randomNumbers => {
       const [first, second] = randomNumbers.map(getDieFace);
       return {

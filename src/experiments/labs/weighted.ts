@@ -27,18 +27,15 @@ const weightedOutcomeSchema = v.object({
   weight: v.pipe(v.string(), v.check(isWeightText, 'Enter a weight above 0, up to 1,000,000')),
 });
 
+type WeightedOutcome = v.InferOutput<typeof weightedOutcomeSchema>;
+
 export const weightedParamsSchema = v.pipe(
   v.object({
     outcomes: v.pipe(
       v.array(weightedOutcomeSchema),
       v.minLength(MIN_WEIGHTED_OUTCOME_COUNT, 'Add at least two outcomes'),
       v.maxLength(MAX_WEIGHTED_OUTCOME_COUNT, 'Use up to ten outcomes'),
-      v.checkItems(
-        ({ label }, index, outcomes) =>
-          outcomes.findIndex(other => normalizeLabel(other.label) === normalizeLabel(label)) ===
-          index,
-        'Another outcome has this name',
-      ),
+      v.rawCheck(checkDistinctLabels),
     ),
     targetIndex: createIntegerSchema(0, Infinity, 'Pick one of the outcomes'),
   }),
@@ -64,6 +61,22 @@ export const DEFAULT_WEIGHTED_PARAMS: WeightedParams = {
 
 function isWeightText(text: string): boolean {
   return WEIGHT_TEXT_PATTERN.test(text) && Number(text) > 0 && Number(text) <= MAX_WEIGHT;
+}
+
+// Not v.checkItems, which would normalise every label once for each of the others.
+function checkDistinctLabels({ dataset, addIssue }: v.RawCheckContext<WeightedOutcome[]>): void {
+  const outcomes = dataset.typed ? dataset.value : [];
+  const labels = outcomes.map(({ label }) => normalizeLabel(label));
+  labels.forEach((label, index) => {
+    if (label !== '' && labels.indexOf(label) < index) {
+      addIssue({
+        message: 'Another outcome has this name',
+        path: [
+          { type: 'array', origin: 'value', input: outcomes, key: index, value: outcomes[index] },
+        ],
+      });
+    }
+  });
 }
 
 // Upper case, because it also folds "ß" with "ss" and both forms of sigma.
