@@ -1,9 +1,9 @@
 // Usage: tsx scripts/runOnHermes.ts <entryPoint>. Runs it on the Hermes VM and exits with its status.
 import { transformSync } from '@babel/core';
-import { buildSync } from 'esbuild';
 import { spawnSync } from 'node:child_process';
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { runReactNativeCli } from './reactNativeCli';
 
 const OUTPUT_DIRECTORY = path.join('build', 'hermes');
 
@@ -15,9 +15,9 @@ const HERMES_PATHS: Partial<Record<NodeJS.Platform, string>> = {
 
 // The globals that React Native defines and the bare VM does not.
 const PRELUDE = `
-  globalThis.console = { log: print, info: print, warn: print, error: print };
   // Built into current Hermes. tinybase constructs one on import, and the app never calls it.
   globalThis.TextEncoder = function () {};
+  globalThis.nativeLoggingHook = message => print(message);
   globalThis.performance = { now: Date.now };
 `;
 
@@ -29,32 +29,39 @@ function resolveHermes(): string {
   return require.resolve(`hermes-engine-cli/${relativePath}`);
 }
 
-function bundleForHermes(entryPoint: string): string {
-  const [bundle] = buildSync({
-    entryPoints: [entryPoint],
-    bundle: true,
-    write: false,
-    target: 'es2020',
-    banner: { js: PRELUDE },
-  }).outputFiles;
-  // This VM has no classes and no block scope. The "default" profile compiles both away.
+// Metro, as in a release build: its inline requires and its transforms affect speed and results.
+function bundleJavaScript(entryPoint: string, bundlePath: string): void {
+  runReactNativeCli([
+    'bundle',
+    '--platform=android',
+    `--entry-file=${entryPoint}`,
+    '--dev=false',
+    '--minify=false',
+    `--bundle-output=${bundlePath}`,
+    `--assets-dest=${OUTPUT_DIRECTORY}`,
+  ]);
+}
+
+// This VM has no classes and no block scope. The preset's "default" profile compiles both away.
+function transformForVirtualMachine(bundlePath: string): void {
   const presetOptions = { unstable_transformProfile: 'default', enableBabelRuntime: false };
-  const code = transformSync(bundle.text, {
-    filename: 'bundle.js',
+  const code = transformSync(PRELUDE + readFileSync(bundlePath, 'utf8'), {
+    filename: bundlePath,
     configFile: false,
     compact: false,
     presets: [['module:@react-native/babel-preset', presetOptions]],
   })?.code;
   if (!code) {
-    throw new Error(`Babel returned no code for entryPoint=${entryPoint}`);
+    throw new Error(`Babel returned no code for bundlePath=${bundlePath}`);
   }
-  return code;
+  writeFileSync(bundlePath, code);
 }
 
 const [entryPoint] = process.argv.slice(2);
 const bundlePath = path.join(OUTPUT_DIRECTORY, `${path.parse(entryPoint).name}.js`);
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-writeFileSync(bundlePath, bundleForHermes(entryPoint));
+bundleJavaScript(entryPoint, bundlePath);
+transformForVirtualMachine(bundlePath);
 
 const { status, error } = spawnSync(resolveHermes(), ['-w', '-O', bundlePath], {
   stdio: 'inherit',
