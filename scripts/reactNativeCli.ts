@@ -16,3 +16,16 @@ export function runReactNativeScript(scriptPath: string, args: string[]): string
 export function runReactNativeCli(args: string[]): string {
   return runReactNativeScript('cli.js', args);
 }
+
+/** Runs Metro with the options of a native release build. */
+export function bundleJavaScript(platform: Platform, entryPoint: string, bundlePath: string): void {
+  runReactNativeCli([
+    'bundle',
+    `--platform=${platform}`,
+    `--entry-file=${entryPoint}`,
+    '--dev=false',
+    '--minify=false',
+    `--bundle-output=${bundlePath}`,
+    `--assets-dest=${path.dirname(bundlePath)}`,
+  ]);
+}
