@@ -1,0 +1,155 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { getCorrectChoice, getIncorrectChoice, openLessonStep } from '../../../test/openLessonStep';
+import { openHomeTile, pressButton, restartApp, selectOption } from '../../../test/renderApp';
+import { findGlossaryTerm } from '../../content/glossary';
+import { getLessons } from '../../content/lessons';
+import { parseGlossaryLinks } from '../../content/parseGlossaryLinks';
+import { createExperiment } from '../../experiments/createExperiment';
+
+const isCheck = step => step.type === 'check';
+const findLink = step => parseGlossaryLinks(step.body).find(segment => segment.termId);
+
+async function finishLesson(lesson = getLessons()[2]) {
+  const { step, services } = await openLessonStep(
+    candidate => candidate === lesson.steps.at(-1),
+    lesson,
+  );
+  await selectOption(getCorrectChoice(step));
+  await pressButton('Finish');
+  return services;
+}
+
+describe('a check', () => {
+  test('disables Next until it is answered', async () => {
+    await openLessonStep(isCheck);
+
+    expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+  });
+
+  test('marks the correct choice after a wrong answer', async () => {
+    const { step } = await openLessonStep(isCheck);
+
+    await selectOption(getIncorrectChoice(step));
+
+    expect(
+      screen.getByRole('radio', { name: `${getCorrectChoice(step)}, correct` }),
+    ).toBeOnTheScreen();
+  });
+
+  test('announces the result with its explanation', async () => {
+    const { step } = await openLessonStep(isCheck);
+
+    await selectOption(getCorrectChoice(step));
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      `Correct. ${step.explanation}`,
+    );
+  });
+
+  test('keeps an answer when the app closes straight after it', async () => {
+    const { step, services } = await openLessonStep(isCheck);
+    await selectOption(getIncorrectChoice(step));
+
+    await restartApp(services);
+    await pressButton(/^Continue/);
+
+    expect(
+      screen.getByRole('radio', { name: `${getIncorrectChoice(step)}, incorrect` }),
+    ).toBeChecked();
+  });
+
+  test('keeps the first score after Back and a second answer', async () => {
+    const { step, services } = await openLessonStep(isCheck);
+    await selectOption(getIncorrectChoice(step));
+
+    await pressButton('Back');
+    await pressButton('Next');
+    await selectOption(`${getCorrectChoice(step)}, correct`);
+    await restartApp(services);
+    await openHomeTile('Lessons');
+
+    expect(
+      screen.getByRole('button', { name: /^3\. .*In progress, Checks 0\/1$/ }),
+    ).toBeOnTheScreen();
+  });
+});
+
+test('reveals a worked example one line at a time', async () => {
+  const { step } = await openLessonStep(({ type }) => type === 'example');
+
+  await pressButton('Show first line');
+
+  expect(step.lines.filter(line => screen.queryByText(line.text))).toEqual([step.lines[0]]);
+});
+
+test('explains every symbol of a formula', async () => {
+  const { step } = await openLessonStep(({ type }) => type === 'formula');
+
+  expect(step.symbols.filter(({ meaning }) => screen.queryByText(meaning))).toEqual(step.symbols);
+});
+
+test('opens the definition of a glossary term in place', async () => {
+  const { step } = await openLessonStep(findLink);
+  const { text, termId } = findLink(step);
+
+  await fireEventAsync.press(screen.getByRole('link', { name: text }));
+
+  expect(screen.getByText(findGlossaryTerm(termId).definition)).toBeOnTheScreen();
+});
+
+describe('completion', () => {
+  test('shows the score out of all checks', async () => {
+    await finishLesson();
+
+    expect(screen.getByLabelText('1 of 3 correct')).toBeOnTheScreen();
+  });
+
+  test('opens the next lesson', async () => {
+    await finishLesson();
+
+    await pressButton(/^Next lesson: 4\. /);
+
+    expect(screen.getByRole('heading', { name: getLessons()[3].steps[0].title })).toBeOnTheScreen();
+  });
+
+  test('makes Home offer the next lesson', async () => {
+    await restartApp(await finishLesson());
+
+    expect(
+      screen.getByRole('button', { name: /^Lesson 3 done · Up next,.*Lesson 4/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('survives a restart of the lesson, which clears the answers', async () => {
+    const services = await finishLesson();
+
+    await pressButton('Restart lesson');
+    await pressButton('Restart');
+    await restartApp(services);
+    await openHomeTile('Lessons');
+
+    expect(screen.getByRole('button', { name: /^3\. .*Completed, \d+ min$/ })).toBeOnTheScreen();
+  });
+
+  test.each(getLessons().filter(lesson => lesson.relatedLab.type === 'lab'))(
+    'of $id opens the related lab with the example of the lesson',
+    async lesson => {
+      await finishLesson(lesson);
+
+      await pressButton('Try the related lab');
+
+      expect(
+        screen.getByText(createExperiment(lesson.relatedLab.setup).estimatePrompt),
+      ).toBeOnTheScreen();
+    },
+  );
+
+  test('of the last lesson opens the streak lab', async () => {
+    await finishLesson(getLessons().at(-1));
+
+    await pressButton('Try the related lab');
+
+    expect(screen.getByText(/Every spin is independent/)).toBeOnTheScreen();
+  });
+});
