@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { resolveHermesCompiler } from './hermesBinary';
-import { bundleJavaScript, PLATFORMS, type Platform } from './reactNativeCli';
+import { bundleJavaScript, PLATFORMS } from './reactNativeCli';
 
 const MAX_BYTECODE_BYTES = 5_000_000;
 
