@@ -1,23 +1,22 @@
-import Fraction from 'fraction.js';
+import type Fraction from 'fraction.js';
 import { formatDecimal, formatFraction, formatNumber } from '../../format/formatNumber';
 import type { Ratio } from '../../probability/ratio';
 
-/** "Impossible" or "Certain"; null for any other probability. */
-export function getCertaintyLabel({ n, d }: Ratio): string | null {
+/** null unless the probability is 0 or 1. */
+export function describeCertainty({ n, d }: Ratio): string | null {
   if (n === 0n) {
-    return 'Impossible';
+    return 'This event is impossible: no trial can give it.';
   }
-  return n === d ? 'Certain' : null;
+  return n === d ? 'This event is certain: every trial gives it.' : null;
 }
 
 /** What accompanies a percentage: "3/10 = 0.3", "Exactly 1/6", "About 0.2132" or "Impossible". */
 export function describeTheoreticalValue(probability: Fraction): string {
-  const certaintyLabel = getCertaintyLabel(probability);
+  if (probability.d === 1n) {
+    return probability.n === 0n ? 'Impossible' : 'Certain';
+  }
   const fractionText = formatFraction(probability);
   const decimalText = formatDecimal(probability);
-  if (certaintyLabel !== null) {
-    return certaintyLabel;
-  }
   const isBound = /^[<>]/.test(decimalText);
   if (fractionText === null) {
     return isBound ? decimalText : `About ${decimalText}`;
@@ -29,5 +28,5 @@ export function describeTheoreticalValue(probability: Fraction): string {
 
 /** trialCount × probability: "3,000", "16,666.67" or "0.00154". */
 export function formatExpectedCount({ n, d }: Ratio, trialCount: number): string {
-  return formatNumber(new Fraction(n * BigInt(trialCount), d), 2);
+  return formatNumber({ n: n * BigInt(trialCount), d }, 2);
 }

@@ -64,7 +64,7 @@ export function LineChartPath({
           width={2.25 * displayScale}
           animateOnMount="foreground"
           mountAnimationDuration={DURATIONS_MS.long}
-          pathProps={{ isTransitionEnabled: false, strokeLinejoin: 'round' }}
+          pathProps={{ strokeLinejoin: 'round' }}
         />
         {/* Without snapToPoint the cursor ignores xDomain. */}
         <WagmiChart.Cursor type="line" snapToPoint minDurationMs={SCRUB_DELAY_MS}>

@@ -11,6 +11,7 @@ import { LegendItem } from '../../../ui/charts/LegendItem';
 import { Disclosure } from '../../../ui/controls/Disclosure';
 import { Card } from '../../../ui/layout/Card';
 import { SPACING } from '../../../ui/theme/dimensions';
+import { PocketFrequencyChart } from '../roulette/PocketFrequencyChart';
 import { formatExpectedCount } from '../theoreticalText';
 import { type FrequencyRow, FrequencyTable } from './FrequencyTable';
 
@@ -43,26 +44,34 @@ export function OutcomeFrequencyCard({
   }));
   const description = `Outcome frequency. ${rows.map(describeRow).join('. ')}.`;
 
+  function renderChart(): ReactElement {
+    if (isHorizontal) {
+      return <FrequencyBars description={description} bars={rows} />;
+    }
+    if (setup.labType === 'roulette') {
+      return <PocketFrequencyChart description={description} bars={rows} />;
+    }
+    return (
+      <ColumnChart
+        description={description}
+        columns={rows.map(row => ({
+          ...row,
+          label: row.label.split(' ')[0],
+          color: row.isHighlighted ? 'observed' : 'observedMuted',
+          labelColor: row.isHighlighted ? 'observed' : undefined,
+        }))}
+        yTicks={ticks(0, max(counts) || 1, 3)
+          .filter(Number.isInteger)
+          .map(value => ({ value, label: formatInteger(value) }))}
+        plotHeight={140}
+        xAxisTitle={getAxisTitle(setup)}
+      />
+    );
+  }
+
   return (
     <Card title="Outcome frequency" style={styles.card}>
-      {isHorizontal ? (
-        <FrequencyBars description={description} bars={rows} />
-      ) : (
-        <ColumnChart
-          description={description}
-          columns={rows.map(row => ({
-            ...row,
-            label: row.label.split(' ')[0],
-            color: row.isHighlighted ? 'observed' : 'observedMuted',
-            labelColor: row.isHighlighted ? 'observed' : undefined,
-          }))}
-          yTicks={ticks(0, max(counts) || 1, 3)
-            .filter(Number.isInteger)
-            .map(value => ({ value, label: formatInteger(value) }))}
-          plotHeight={140}
-          xAxisTitle={getAxisTitle(setup)}
-        />
-      )}
+      {renderChart()}
       <View>
         <View style={styles.legend}>
           <LegendItem label="Your event" color="observed" swatch="area" />

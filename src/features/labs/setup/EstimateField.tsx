@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { formatPercentage } from '../../../format/formatNumber';
 import { MAX_NUMBER_TEXT_LENGTH, parseEstimate } from '../../../format/parseNumber';
-import { convertToNumber } from '../../../probability/ratio';
 import { FieldRow } from '../../../ui/controls/FieldRow';
 import { TextBox } from '../../../ui/controls/TextBox';
-import { ValueSlider } from '../../../ui/controls/ValueSlider';
 import { AppText } from '../../../ui/text/AppText';
-import { SPACING } from '../../../ui/theme/dimensions';
+import { PercentageSlider } from './PercentageSlider';
 
 interface EstimateFieldProps {
   /** Read it with parseEstimate. Empty text gives the error 'required', which is not displayed. */
@@ -26,17 +24,9 @@ export function EstimateField({
   const estimate = parseEstimate(text);
   const errorMessage =
     estimate.isValid || estimate.error === 'required' ? undefined : estimate.message;
-  const sliderValue = estimate.isValid ? Math.round(convertToNumber(estimate.value) * 100) : 0;
-
-  function handleSliderChange(percentage: number): void {
-    // A slider that reports the position it was given must not round the typed text.
-    if (percentage !== sliderValue) {
-      onChangeText(`${percentage}%`);
-    }
-  }
 
   return (
-    <View style={styles.field}>
+    <View>
       <FieldRow
         label={isOptional ? 'Your estimate (optional)' : 'Your estimate'}
         hint={prompt}
@@ -59,18 +49,12 @@ export function EstimateField({
           Read as {formatPercentage(estimate.value)}
         </AppText>
       )}
-      <ValueSlider
+      <PercentageSlider
         label="Estimate slider"
-        value={sliderValue}
-        valueText={estimate.isValid ? formatPercentage(estimate.value) : 'No estimate yet'}
-        minValue={0}
-        maxValue={100}
-        onChange={handleSliderChange}
-        color={estimate.isValid ? 'estimate' : 'borderStrong'}
+        probability={estimate.isValid ? estimate.value : null}
+        onChangeText={onChangeText}
+        color="estimate"
       />
     </View>
   );
 }
-
-// The slider's touch target is taller than its track, and supplies the space below the field.
-const styles = StyleSheet.create({ field: { marginBottom: -SPACING.sm } });

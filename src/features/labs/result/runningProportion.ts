@@ -1,0 +1,64 @@
+import { nice, range, ticks } from 'd3-array';
+import { type Checkpoint, getCheckpoints } from '../../../experiments/checkpoints';
+import type { ExperimentRun } from '../../../experiments/experimentRun';
+import { formatInteger, formatPercentage } from '../../../format/formatNumber';
+import { createRatio } from '../../../probability/ratio';
+import { calculateUsualRange } from '../../../probability/usualRange';
+import type { ChartBand } from '../../../ui/charts/LineChartFrame';
+import type { ChartAxes, ChartTick } from '../../../ui/charts/lineChartLayout';
+import type { ChartPoint } from '../../../ui/charts/LineChartPath';
+
+const Y_TICK_COUNT = 4;
+/** Keeps ticks at least 0.01% apart, the precision with which a percentage near 100% is printed. */
+const MIN_Y_SPAN = 0.0004;
+const TICK_DENOMINATOR = 1_000_000;
+
+interface RunningProportion {
+  checkpoints: Checkpoint[];
+  /** One per checkpoint. x is log10(trialCount). */
+  points: ChartPoint[];
+  usualRanges: ChartBand['ranges'];
+  axes: ChartAxes;
+}
+
+export function calculateRunningProportion(run: ExperimentRun): RunningProportion {
+  const { theoreticalP } = run.config;
+  // The first trials swing between 0% and 100%, which would flatten the rest of a long run.
+  const firstTrialCount = run.sampleSize >= 100 ? 10 : 1;
+  const checkpoints = getCheckpoints(run).filter(({ trialCount }) => trialCount >= firstTrialCount);
+  const points = checkpoints.map(({ trialCount, successCount }) => ({
+    x: Math.log10(trialCount),
+    y: successCount / trialCount,
+  }));
+  const usualRanges = checkpoints.map(({ trialCount }) => {
+    const { minCount, maxCount } = calculateUsualRange(trialCount, theoreticalP);
+    return { x: Math.log10(trialCount), minY: minCount / trialCount, maxY: maxCount / trialCount };
+  });
+  const [minX, maxX] = [points[0].x, points[points.length - 1].x];
+  const axes: ChartAxes = {
+    xDomain: [minX, maxX],
+    xTicks: [
+      ...range(minX, maxX).map(value => ({ value, label: formatInteger(10 ** value) })),
+      { value: maxX, label: formatInteger(run.sampleSize) },
+    ],
+    yTicks: createPercentageTicks([
+      theoreticalP,
+      run.estimate ?? theoreticalP,
+      ...points.map(({ y }) => y),
+      ...usualRanges.flatMap(({ minY, maxY }) => [minY, maxY]),
+    ]),
+  };
+  return { checkpoints, points, usualRanges, axes };
+}
+
+/** Round percentages from 0% to 100% that enclose `proportions`. */
+function createPercentageTicks(proportions: readonly number[]): ChartTick[] {
+  const [lowest, highest] = [Math.min(...proportions), Math.max(...proportions)];
+  const start = Math.min(lowest, 1 - MIN_Y_SPAN);
+  const [minY, maxY] =
+    lowest === highest ? [0, 1] : nice(start, Math.max(highest, start + MIN_Y_SPAN), Y_TICK_COUNT);
+  return ticks(minY, maxY, Y_TICK_COUNT).map(value => ({
+    value,
+    label: formatPercentage(createRatio(Math.round(value * TICK_DENOMINATOR), TICK_DENOMINATOR)),
+  }));
+}
