@@ -1,3 +1,4 @@
+import { logger } from '../logging/logger';
 import type { ChunkedJob } from './chunkedJob';
 
 // React Native provides this global, but its types do not declare it.
@@ -18,6 +19,7 @@ export function scheduleJob<Result>(
   job: ChunkedJob<Result>,
   observer: JobObserver<Result>,
 ): () => void {
+  const startTime = performance.now();
   let completedTrialCount = 0;
   let timer = setTimeout(runTimeSlice, 0);
 
@@ -33,6 +35,8 @@ export function scheduleJob<Result>(
     try {
       advanceUntil(performance.now() + TIME_SLICE_MS);
       if (completedTrialCount === job.totalTrialCount) {
+        const durationMs = Math.round(performance.now() - startTime);
+        logger.debug(`Simulated ${completedTrialCount} trials in ${durationMs} ms`);
         observer.onComplete(job.getResult());
       } else {
         // The timer is set first, so that onProgress can cancel it.

@@ -2,8 +2,10 @@ import { calculateComplement, type Ratio } from '../../probability/ratio';
 import { sumProbabilities, type WorkingStep } from '../experiment';
 import { formatResult, formatUnreducedFraction } from '../working';
 
-/** A longer sum is abbreviated with an ellipsis. */
+/** The terms of a longer sum are named, without their values. */
 export const MAX_LISTED_TERM_COUNT = 3;
+/** A longer sum is abbreviated with an ellipsis. */
+const MAX_NAMED_TERM_COUNT = 6;
 
 /** One of several mutually exclusive cases whose probabilities share a denominator. */
 export interface Term {
@@ -30,9 +32,11 @@ export function describeComplement(failureTerms: readonly Term[]): WorkingStep {
 /** The terms by name and then, where they are few and short enough, by value. */
 function listOperands(terms: readonly Term[]): string[][] {
   const names = terms.map(({ name }) => name);
-  if (terms.length > MAX_LISTED_TERM_COUNT) {
+  if (terms.length > MAX_NAMED_TERM_COUNT) {
     return [[names[0], names[1], '…', names[names.length - 1]]];
   }
   const values = terms.map(({ probability }) => formatUnreducedFraction(probability));
-  return values.every(value => value !== null) ? [names, values] : [names];
+  return terms.length <= MAX_LISTED_TERM_COUNT && values.every(value => value !== null)
+    ? [names, values]
+    : [names];
 }

@@ -126,14 +126,12 @@ function describeWorking({ outcomes, targetIndex }: WeightedParams): WorkingStep
   const weights = outcomes.map(({ weight }) => new Fraction(weight));
   const total = sumFractions(weights);
   const targetWeight = weights[targetIndex];
+  const divisionSign = targetWeight.d === 1n && total.d === 1n ? '/' : ' ÷ ';
   return [
     { explanation: 'Add up the weights.', formula: `${weights.join(' + ')} = ${total.toString()}` },
     {
       explanation: `Divide the weight of ${outcomes[targetIndex].label} by that total.`,
-      formula: formatResult(
-        [`${targetWeight.toString()}/${total.toString()}`],
-        targetWeight.div(total),
-      ),
+      formula: formatResult([[targetWeight, total].join(divisionSign)], targetWeight.div(total)),
     },
   ];
 }
