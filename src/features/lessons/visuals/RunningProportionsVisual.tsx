@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Polyline } from 'react-native-svg';
 import {
   type Checkpoint,
-  getCheckpointTrialCounts,
+  CHECKPOINT_TRIAL_COUNTS,
   getCheckpoints,
 } from '../../../experiments/checkpoints';
 import type { RandomNumberGenerator } from '../../../experiments/experiment';
@@ -57,7 +57,7 @@ function simulatePeople(generateRandomNumber: RandomNumberGenerator): Checkpoint
 }
 
 function calculateUsualBand(): ChartBand {
-  const ranges = getCheckpointTrialCounts(MAX_FLIP_COUNT).map(flipCount => {
+  const ranges = CHECKPOINT_TRIAL_COUNTS.filter(count => count <= MAX_FLIP_COUNT).map(flipCount => {
     const { minCount, maxCount } = calculateUsualRange(flipCount, 0.5);
     return { x: Math.log10(flipCount), minY: minCount / flipCount, maxY: maxCount / flipCount };
   });
