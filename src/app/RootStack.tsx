@@ -22,7 +22,7 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
   headerBackButtonMenuEnabled: false,
   headerShadowVisible: false,
   headerTitleAlign: 'center',
-  headerTitleStyle: { fontFamily: FONTS.semiBold, fontSize: 17, fontWeight: 'normal' },
+  headerTitleStyle: { fontFamily: FONTS.semiBold, fontSize: 17, fontWeight: '600' },
   // From iOS 26 the back swipe starts anywhere by default, which competes with sliders and charts.
   fullScreenGestureEnabled: false,
 };

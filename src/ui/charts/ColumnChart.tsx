@@ -68,6 +68,11 @@ export function ColumnChart({
   const labelWidth = getWidestLabelWidth(columns.map(column => column.label)) + SPACING.xs;
   const labelInterval =
     LABEL_INTERVALS.find(interval => interval * slotWidth >= labelWidth) ?? columns.length;
+  // Thinning counts from the emphasized label, so that it is never the one dropped.
+  const anchorIndex = Math.max(
+    0,
+    columns.findIndex(column => column.labelColor),
+  );
   const valueLabelWidth = getWidestLabelWidth(columns.map(column => column.valueLabel));
   const showsValueLabels = valueLabelWidth > 0 && valueLabelWidth <= slotWidth;
   const topMargin = showsValueLabels ? lineHeight + SPACING.xs : lineHeight / 2;
@@ -129,7 +134,7 @@ export function ColumnChart({
       </View>
       <View style={[styles.xAxis, { height: lineHeight }]}>
         {columns.map(({ label, labelColor }, index) =>
-          index % labelInterval === 0 ? (
+          (index - anchorIndex) % labelInterval === 0 ? (
             <ChartLabel
               key={index}
               preset={labelColor ? 'axisStrong' : 'axis'}

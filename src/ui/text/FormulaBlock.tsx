@@ -8,6 +8,8 @@ import { TEXT_PRESETS } from '../theme/typography';
 import { AppText } from './AppText';
 
 const MONOSPACE_ADVANCE_EM = 0.6;
+/** A leading relation sign. It is set apart so that a wrapped line hangs after it. */
+const CONTINUATION_PREFIX = /^\s*[=≈<>] /;
 
 interface FormulaBlockProps {
   lines: readonly string[];
@@ -22,19 +24,30 @@ export function FormulaBlock({ lines }: FormulaBlockProps): ReactElement {
   const fitsAtFullSize = lines.every(
     line => line.length * characterWidth <= width - 2 * SPACING.lg,
   );
+  const preset = fitsAtFullSize ? 'formula' : 'formulaSmall';
 
   return (
     <View accessible style={styles.block} onLayout={onLayout}>
-      {lines.map((line, index) => (
-        <AppText
-          key={index}
-          preset={fitsAtFullSize ? 'formula' : 'formulaSmall'}
-          color="primary"
-          align={lines.length === 1 ? 'center' : 'left'}
-        >
-          {line}
-        </AppText>
-      ))}
+      {lines.map((line, index) => {
+        const prefix = CONTINUATION_PREFIX.exec(line)?.[0] ?? '';
+        return (
+          <View key={index} style={styles.line}>
+            {prefix !== '' && (
+              <AppText preset={preset} color="primary">
+                {prefix}
+              </AppText>
+            )}
+            <AppText
+              preset={preset}
+              color="primary"
+              align={lines.length === 1 ? 'center' : 'left'}
+              style={styles.expression}
+            >
+              {line.slice(prefix.length)}
+            </AppText>
+          </View>
+        );
+      })}
     </View>
   );
 }
@@ -47,4 +60,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.md,
     backgroundColor: colors.primarySoft,
   },
+  line: { flexDirection: 'row' },
+  expression: { flex: 1 },
 }));
