@@ -1,4 +1,3 @@
-import { logger } from '../logging/logger';
 import type { ChunkedJob } from './chunkedJob';
 
 // React Native provides this global, but its types do not declare it.
@@ -19,7 +18,6 @@ export function scheduleJob<Result>(
   job: ChunkedJob<Result>,
   observer: JobObserver<Result>,
 ): () => void {
-  const startTime = performance.now();
   let completedTrialCount = 0;
   let timer = setTimeout(runTimeSlice, 0);
 
@@ -35,8 +33,6 @@ export function scheduleJob<Result>(
     try {
       advanceUntil(performance.now() + TIME_SLICE_MS);
       if (completedTrialCount === job.totalTrialCount) {
-        const durationMs = Math.round(performance.now() - startTime);
-        logger.debug(`Simulated ${completedTrialCount} trials in ${durationMs} ms`);
         observer.onComplete(job.getResult());
       } else {
         // The timer is set first, so that onProgress can cancel it.
