@@ -43,11 +43,11 @@ export function calculateHypergeometricDistribution({
     throw new RangeError(`drawCount (${drawCount}) exceeds itemCount (${itemCount})`);
   }
   return {
-    numerators: Array.from(
-      { length: drawCount + 1 },
-      (_, successCount) =>
-        countCombinations(targetCount, successCount) *
-        countCombinations(itemCount - targetCount, drawCount - successCount),
+    numerators: Array.from({ length: drawCount + 1 }, (_, successCount) =>
+      successCount > targetCount
+        ? 0n
+        : countCombinations(targetCount, successCount) *
+          countCombinations(itemCount - targetCount, drawCount - successCount),
     ),
     denominator: countCombinations(itemCount, drawCount),
   };
