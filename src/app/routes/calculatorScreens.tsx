@@ -1,1 +1,6 @@
-export const CALCULATOR_SCREENS = <></>;
+import { CalculatorScreen } from '../../features/calculator/CalculatorScreen';
+import { Stack } from './Stack';
+
+export const CALCULATOR_SCREENS = (
+  <Stack.Screen name="Calculator" component={CalculatorScreen} options={{ title: 'Calculator' }} />
+);

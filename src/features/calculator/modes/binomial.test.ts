@@ -25,11 +25,22 @@ test.each([
 
 test('writes the sum and its rounded value in the working', () => {
   expect(solveBinomial(TEXTBOOK_INPUT).result.answer.workingLines).toEqual([
-    'P(k) = C(n,k) × p^k × (1−p)^(n−k)',
+    'P(k) = C(n,k) p^k (1−p)^(n−k)',
     '= C(20,k) × 0.41^k × 0.59^(20−k)',
-    'P(X ≤ 12) = P(0) + … + P(12)',
+    'P(X ≤ 12)',
+    '= P(0) + … + P(12)',
     '≈ 0.9738',
   ]);
+});
+
+test('adds short fractions over one denominator in the working', () => {
+  expect(solveBinomial(TEN_FLIPS).result.answer.workingLines).toContain('= (45 + 10 + 1)/1024');
+});
+
+test('substitutes the success count when the range has one term', () => {
+  const { answer } = solveBinomial({ ...TEN_FLIPS, comparison: 'exactly' }).result;
+
+  expect(answer.workingLines).toContain('= C(10,8) × (1/2)^8 × (1/2)^2');
 });
 
 test('gives the mean and the standard deviation', () => {

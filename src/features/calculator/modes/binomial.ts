@@ -1,5 +1,3 @@
-import type Fraction from 'fraction.js';
-
 import { formatInteger, formatNumber } from '../../../format/formatNumber';
 import { parseCount, parseProbability } from '../../../format/parseNumber';
 import {
@@ -15,12 +13,8 @@ import {
   type Calculation,
   type ProbabilityAnswer,
 } from './calculation';
-import {
-  detectNotation,
-  formatBracketedOperand,
-  formatProbabilityStep,
-  type Notation,
-} from './working';
+import { type BinomialProblem, writeBinomialWorking, writeMomentWorking } from './binomialWorking';
+import { detectNotation } from './working';
 
 type BinomialComparison = 'exactly' | 'atLeast' | 'atMost' | 'between';
 
@@ -37,21 +31,10 @@ export interface BinomialResult {
   answer: ProbabilityAnswer;
   meanText: string;
   standardDeviationText: string;
+  momentWorkingLines: string[];
   range: CountRange;
   /** The probability of each success count, for drawing only. */
   distribution: number[];
-}
-
-interface BinomialEvent extends CountRange {
-  label: string;
-  symbol: string;
-}
-
-interface BinomialProblem {
-  trialCount: number;
-  probability: Fraction;
-  event: BinomialEvent;
-  notation: Notation;
 }
 
 function createEvent(
@@ -59,7 +42,7 @@ function createEvent(
   count: number,
   upperCount: number,
   trialCount: number,
-): BinomialEvent {
+): BinomialProblem['event'] {
   const successText = count === 1 ? '1 success' : `${formatInteger(count)} successes`;
   switch (comparison) {
     case 'exactly':
@@ -93,32 +76,8 @@ function createEvent(
   }
 }
 
-function formatSum({ minCount, maxCount }: CountRange): string {
-  const terms = Array.from(
-    { length: maxCount - minCount + 1 },
-    (_, index) => `P(${minCount + index})`,
-  );
-  return (terms.length > 3 ? [terms[0], '…', terms[terms.length - 1]] : terms).join(' + ');
-}
-
-function listFormulaLines({ trialCount, probability, event, notation }: BinomialProblem): string[] {
-  const successText = formatBracketedOperand(probability, notation);
-  const failureText = formatBracketedOperand(probability.neg().add(1), notation);
-  const formatTerm = (successCount: number | string, failureCount: number | string): string =>
-    `C(${trialCount},${successCount}) × ${successText}^${successCount} × ${failureText}^${failureCount}`;
-
-  const formula = 'P(k) = C(n,k) × p^k × (1−p)^(n−k)';
-  return event.minCount === event.maxCount
-    ? [formula, `P(${event.symbol}) = ${formatTerm(event.minCount, trialCount - event.minCount)}`]
-    : [
-        formula,
-        `= ${formatTerm('k', `(${trialCount}−k)`)}`,
-        `P(${event.symbol}) = ${formatSum(event)}`,
-      ];
-}
-
 function calculateBinomialResult(problem: BinomialProblem): BinomialResult {
-  const { trialCount, probability, event, notation } = problem;
+  const { trialCount, probability, event } = problem;
   const eventProbability = calculateBinomialProbability(trialCount, probability, event);
   const mean = probability.mul(trialCount);
   const variance = mean.mul(probability.neg().add(1));
@@ -126,10 +85,11 @@ function calculateBinomialResult(problem: BinomialProblem): BinomialResult {
     answer: createProbabilityAnswer(
       `${event.label} in ${formatTryCount(trialCount)}`,
       eventProbability,
-      [...listFormulaLines(problem), formatProbabilityStep(eventProbability, notation)],
+      writeBinomialWorking(problem, eventProbability),
     ),
     meanText: formatNumber(mean),
     standardDeviationText: formatNumber(calculateSquareRoot(variance)),
+    momentWorkingLines: writeMomentWorking(problem),
     range: { minCount: event.minCount, maxCount: event.maxCount },
     distribution: approximateBinomialDistribution(trialCount, probability),
   };

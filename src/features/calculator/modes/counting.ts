@@ -8,6 +8,8 @@ import {
 import type { Calculation } from './calculation';
 import { listWorkingLines } from './working';
 
+export const ELLIPSIS = '…';
+
 const MAX_ITEM_COUNT = 100;
 const MAX_LISTED_FACTOR_COUNT = 5;
 /** Above this, the working uses scientific notation; the answer always has every digit. */
@@ -44,16 +46,19 @@ function listCombinationLines(itemCount: number, selectionCount: number): (strin
   ];
 }
 
+/** The number of choices at each pick; ELLIPSIS stands for the middle of a long list. */
+export function listFactors(itemCount: number, selectionCount: number): string[] {
+  const factors = Array.from({ length: selectionCount }, (_, index) => `${itemCount - index}`);
+  return selectionCount > MAX_LISTED_FACTOR_COUNT
+    ? [factors[0], factors[1], ELLIPSIS, factors[selectionCount - 1]]
+    : factors;
+}
+
 function listPermutationLines(itemCount: number, selectionCount: number): (string | null)[] {
-  const factors = Array.from({ length: selectionCount }, (_, index) => itemCount - index);
-  const listedFactors =
-    selectionCount > MAX_LISTED_FACTOR_COUNT
-      ? [factors[0], factors[1], '…', factors[selectionCount - 1]]
-      : factors;
   return [
     'P(n,r) = n! ÷ (n−r)!',
     `= ${itemCount}! ÷ ${itemCount - selectionCount}!`,
-    selectionCount === 0 ? null : `= ${listedFactors.join(' × ')}`,
+    selectionCount === 0 ? null : `= ${listFactors(itemCount, selectionCount).join(' × ')}`,
   ];
 }
 

@@ -29,6 +29,10 @@ test('brackets a negative value in the working', () => {
   );
 });
 
+test('writes a repeating mean as a fraction in the working', () => {
+  expect(solveRows('weight', [-3, 1], [2, 1]).result.workingLines).toContain('= −5/3');
+});
+
 test('sorts the distribution and merges equal values', () => {
   const { distribution } = solveRows('weight', [10, -2, 10], [1, 1, 2]).result;
 

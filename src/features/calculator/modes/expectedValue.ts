@@ -32,11 +32,12 @@ export interface ExpectedValueInput {
 }
 
 /** The number is a row index. */
-type ExpectedValueField = `value${number}` | `likelihood${number}` | 'total';
+export type ExpectedValueField = `value${number}` | `likelihood${number}` | 'total';
 
 export interface ExpectedValueResult {
   mean: Fraction;
   meanText: string;
+  standardDeviation: Fraction;
   standardDeviationText: string;
   workingLines: string[];
   /** In increasing order of value, with equal values merged. */
@@ -69,14 +70,20 @@ function listMeanLines(
     )
     .join(' + ');
   if (totalWeight.equals(1)) {
-    return ['μ = Σ x×P(x)', `= ${sumText}`];
+    return ['μ = Σ x·P(x)', `= ${sumText}`];
   }
   const totalText = formatOperand(totalWeight, 'decimal');
   return [
-    'μ = Σ x×w ÷ Σ w',
+    'μ = Σ x·w ÷ Σ w',
     `= (${sumText}) ÷ ${totalText}`,
     `= ${formatOperand(mean.mul(totalWeight), notation)} ÷ ${totalText}`,
   ];
+}
+
+function formatExactMeanStep(mean: Fraction): string | null {
+  const magnitudeText = formatExactValue(mean, 'decimal');
+  const sign = mean.lt(0) ? '−' : '';
+  return magnitudeText === null ? null : `= ${sign}${magnitudeText}`;
 }
 
 /** Returns null if either term has no short exact form; rounded terms would not give the result. */
@@ -99,9 +106,11 @@ function createResult(
   return {
     mean,
     meanText: formatNumber(mean),
+    standardDeviation,
     standardDeviationText: formatNumber(standardDeviation),
     workingLines: listWorkingLines(
       ...listMeanLines(weightedValues, totalWeight, mean, notation),
+      formatExactMeanStep(mean),
       formatNumberStep(mean),
       'σ = √(E(X²) − μ²)',
       formatVarianceStep(mean, variance, notation),

@@ -2,7 +2,7 @@ import type Fraction from 'fraction.js';
 
 import { parseProbability } from '../../../format/parseNumber';
 import { createProbabilityAnswer, type Calculation, type ProbabilityAnswer } from './calculation';
-import { detectNotation, formatOperand, formatProbabilityStep } from './working';
+import { detectNotation, formatOperand, formatProbabilityStep, type Notation } from './working';
 
 export interface IndependentInput {
   probabilityA: string;
@@ -13,6 +13,7 @@ export interface IndependentResult {
   answer: ProbabilityAnswer;
   probabilityA: Fraction;
   probabilityB: Fraction;
+  notation: Notation;
 }
 
 export function solveIndependent(
@@ -31,5 +32,8 @@ export function solveIndependent(
     `= ${formatOperand(a.value, notation)} × ${formatOperand(b.value, notation)}`,
     formatProbabilityStep(product, notation),
   ]);
-  return { messages: {}, result: { answer, probabilityA: a.value, probabilityB: b.value } };
+  return {
+    messages: {},
+    result: { answer, probabilityA: a.value, probabilityB: b.value, notation },
+  };
 }

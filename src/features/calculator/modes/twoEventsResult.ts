@@ -12,7 +12,6 @@ export const QUESTION_LABELS: Record<TwoEventsQuestion, string> = {
 };
 
 interface Verdict {
-  isTrue: boolean;
   title: string;
   reason: string;
 }
@@ -35,12 +34,10 @@ function describeIndependence(
   const bothText = formatOperand(both, notation);
   return isIndependent
     ? {
-        isTrue: true,
         title: 'Independent',
         reason: `P(A and B) equals P(A) × P(B): each is ${bothText}.`,
       }
     : {
-        isTrue: false,
         title: 'Not independent',
         reason: `P(A and B) is ${bothText}, but P(A) × P(B) is ${formatOperand(a.mul(b), notation)}.`,
       };
@@ -48,8 +45,8 @@ function describeIndependence(
 
 function describeExclusivity({ isMutuallyExclusive }: TwoEvents): Verdict {
   return isMutuallyExclusive
-    ? { isTrue: true, title: 'Mutually exclusive', reason: 'A and B never happen together.' }
-    : { isTrue: false, title: 'Not mutually exclusive', reason: 'A and B can happen together.' };
+    ? { title: 'Mutually exclusive', reason: 'A and B never happen together.' }
+    : { title: 'Not mutually exclusive', reason: 'A and B can happen together.' };
 }
 
 export function createTwoEventsResult(

@@ -1,0 +1,5 @@
+import { useWindowClass } from '../../../ui/layout/useWindowClass';
+
+export function usePlotHeight(): number {
+  return useWindowClass().isTablet ? 260 : 130;
+}

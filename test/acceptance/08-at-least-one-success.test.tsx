@@ -1,0 +1,14 @@
+import { screen } from '@testing-library/react-native';
+import { enterText, openHomeTile, renderApp, selectOption } from '../renderApp';
+
+test('check 8: at least one success with p = 0.5 and n = 3 is 0.875 (87.5%)', async () => {
+  await renderApp();
+  await openHomeTile('Calculator');
+
+  await selectOption('At least one');
+  await enterText('Chance each try (p)', '0.5');
+  await enterText('Number of tries (n)', '3');
+
+  expect(screen.getByText('0.875')).toBeOnTheScreen();
+  expect(screen.getByText('87.5%')).toBeOnTheScreen();
+});
