@@ -1,14 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import type { RouletteParams } from '../../../experiments/labs/roulette';
-import { POCKET_COUNT } from '../../../experiments/labs/rouletteWheel';
-import { Button } from '../../../ui/controls/Button';
 import { ChipGroup } from '../../../ui/controls/ChipGroup';
-import { FieldError } from '../../../ui/controls/FieldError';
-import { FieldRow } from '../../../ui/controls/FieldRow';
 import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
 import { announceMessage } from '../../../ui/feedback/useAnnouncement';
 import { Card } from '../../../ui/layout/Card';
 import { AppText } from '../../../ui/text/AppText';
+import { CustomPocketsField } from './CustomPocketsField';
 import { describeEvent } from './describeEvent';
 import {
   EVENT_KIND_OPTIONS,
@@ -73,24 +70,11 @@ function EventChoice({ params, onChange }: EventPickerProps): ReactElement {
     );
   }
   if (params.event === 'custom') {
-    const { pockets } = params;
     return (
-      <>
-        <FieldRow label={`${pockets.length} of ${POCKET_COUNT} chosen`}>
-          <Button
-            variant="link"
-            label="Clear all"
-            isDisabled={pockets.length === 0}
-            onPress={() => onChange({ event: 'custom', pockets: [] })}
-          />
-        </FieldRow>
-        <PocketGrid
-          selectedPockets={pockets}
-          allowsMultiple
-          onPress={pocket => onChange({ event: 'custom', pockets: togglePocket(pockets, pocket) })}
-        />
-        <FieldError message={describeEvent(params).errorMessage} />
-      </>
+      <CustomPocketsField
+        pockets={params.pockets}
+        onChange={pockets => onChange({ event: 'custom', pockets })}
+      />
     );
   }
   return (
@@ -101,10 +85,4 @@ function EventChoice({ params, onChange }: EventPickerProps): ReactElement {
       onSelect={event => onChange({ event })}
     />
   );
-}
-
-function togglePocket(pockets: readonly number[], pocket: number): number[] {
-  return pockets.includes(pocket)
-    ? pockets.filter(selectedPocket => selectedPocket !== pocket)
-    : [...pockets, pocket];
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { StreakRun } from '../../../experiments/streakRun';
 import { formatObservedProportion } from '../../../experiments/streakWording';
+import { ChartLabel } from '../../../ui/charts/ChartLabel';
 import { FrequencyBar } from '../../../ui/charts/FrequencyBar';
 import { LegendItem } from '../../../ui/charts/LegendItem';
 import { Card } from '../../../ui/layout/Card';
@@ -27,11 +28,13 @@ export function NextSpinCard({ run }: { run: StreakRun }): ReactElement {
     valueText:
       trialCount === 0 ? 'No such spins' : formatObservedProportion(successCount, trialCount),
   }));
-  const maxValue = Math.max(Math.min(1, 1.5 * theoreticalP), ...rows.map(row => row.proportion));
+  // The axis ends on a multiple of 10%, with room to show a deviation on either side of theory.
+  const greatestProportion = Math.max(2 * theoreticalP, ...rows.map(row => row.proportion));
+  const maxPercentage = Math.min(100, 10 * Math.ceil(10 * greatestProportion));
 
   return (
     <Card title="Does a run change the next spin?">
-      <AppText>{`No. Whatever came before, the chance is ${probabilityText}. Here is how often the event occurred:`}</AppText>
+      <AppText>{`No. Whatever came before, the chance is ${probabilityText}.`}</AppText>
       {rows.map(({ label, proportion, valueText }) => (
         <View
           key={label}
@@ -50,17 +53,21 @@ export function NextSpinCard({ run }: { run: StreakRun }): ReactElement {
             <FrequencyBar
               value={proportion}
               markValue={theoreticalP}
-              maxValue={maxValue}
+              maxValue={maxPercentage / 100}
               color="observed"
             />
           </View>
         </View>
       ))}
-      <LegendItem
-        label="Theoretical. Rows with fewer spins tend to stray further from it."
-        color="primary"
-        swatch="verticalMark"
-      />
+      <View aria-hidden style={[styles.labels, styles.axis]}>
+        <ChartLabel>0%</ChartLabel>
+        <LegendItem label="Theoretical" color="primary" swatch="verticalMark" />
+        <ChartLabel>{`${maxPercentage}%`}</ChartLabel>
+      </View>
+      <AppText preset="caption" color="textMuted">
+        Each bar is how often the event occurred. With fewer spins, it tends to stray further from
+        theory.
+      </AppText>
     </Card>
   );
 }
@@ -73,5 +80,6 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  axis: { alignItems: 'center', marginTop: -SPACING.xs },
   track: { flexDirection: 'row', borderRadius: 6, backgroundColor: colors.surfaceMuted },
 }));

@@ -48,11 +48,11 @@ export function SpinStrip({
               styles.positioned,
               styles.outline,
               {
-                left: segment.columnIndex * cellSize - OUTLINE_WIDTH / 2,
-                top: segment.rowIndex * cellSize - OUTLINE_WIDTH / 2,
-                width: segment.cellCount * cellSize + OUTLINE_WIDTH,
-                height: cellSize + OUTLINE_WIDTH,
-                borderRadius: cellSize * 0.36,
+                left: segment.columnIndex * cellSize - OUTLINE_WIDTH,
+                top: segment.rowIndex * cellSize - OUTLINE_WIDTH,
+                width: segment.cellCount * cellSize + 2 * OUTLINE_WIDTH,
+                height: cellSize + 2 * OUTLINE_WIDTH,
+                borderRadius: cellSize / 3 + OUTLINE_WIDTH,
               },
             ]}
           />
@@ -104,7 +104,7 @@ const useStyles = createThemedStyles(colors => ({
   outline: {
     borderWidth: OUTLINE_WIDTH,
     borderColor: colors.observed,
-    backgroundColor: colors.observedSoft,
+    backgroundColor: colors.observedMuted,
   },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
