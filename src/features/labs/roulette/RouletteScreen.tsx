@@ -1,9 +1,7 @@
-import Play from 'lucide-react-native/icons/play';
 import StepForward from 'lucide-react-native/icons/step-forward';
 import { type ReactElement, useState } from 'react';
 import { createRouletteExperiment } from '../../../experiments/labs/roulette';
 import type { LabSetup } from '../../../experiments/labSetup';
-import { formatInteger } from '../../../format/formatNumber';
 import { parseEstimate } from '../../../format/parseNumber';
 import type { ScreenProps } from '../../../navigation/routes';
 import { Button } from '../../../ui/controls/Button';
@@ -17,11 +15,11 @@ import { SampleSizeField } from '../setup/SampleSizeField';
 import { EventPicker } from './EventPicker';
 import { IndependenceNote } from './IndependenceNote';
 import { ProbabilityWheel } from './ProbabilityWheel';
+import { RunSpinsButton } from './RunSpinsButton';
 import { useSpinSetup } from './useSpinSetup';
 
 export function RouletteScreen({ navigation, route }: ScreenProps<'Roulette'>): ReactElement {
-  const { params, setParams, isEventValid, sampleSize, sampleSizeText, setSampleSizeText } =
-    useSpinSetup(route.params);
+  const { params, ...form } = useSpinSetup(route.params);
   const [estimateText, setEstimateText] = useState('');
   const { runActor, startRun } = useLabRunner(runId =>
     navigation.navigate('RunResult', { runId, isReadOnly: false }),
@@ -31,13 +29,7 @@ export function RouletteScreen({ navigation, route }: ScreenProps<'Roulette'>): 
   const parsedEstimate = parseEstimate(estimateText);
   const estimate = parsedEstimate.isValid ? parsedEstimate.value : null;
   const isEstimateAccepted = parsedEstimate.isValid || parsedEstimate.error === 'required';
-  const isSetupValid = isEventValid && isEstimateAccepted;
-
-  function runTrials(): void {
-    if (sampleSize !== null) {
-      startRun({ setup, estimate, sampleSize });
-    }
-  }
+  const isSetupValid = form.isEventValid && isEstimateAccepted;
 
   function openStepThrough(): void {
     navigation.navigate('StepThrough', {
@@ -52,11 +44,11 @@ export function RouletteScreen({ navigation, route }: ScreenProps<'Roulette'>): 
       footer={
         <>
           <JobStatus runActor={runActor} labType="roulette" />
-          <Button
-            label={sampleSize === null ? 'Run trials' : `Run ${formatInteger(sampleSize)} trials`}
-            icon={Play}
-            isDisabled={!isSetupValid || sampleSize === null}
-            onPress={runTrials}
+          <RunSpinsButton
+            sampleSize={form.sampleSize}
+            areOtherFieldsValid={isSetupValid}
+            unit="trials"
+            onRun={sampleSize => startRun({ setup, estimate, sampleSize })}
           />
         </>
       }
@@ -70,7 +62,7 @@ export function RouletteScreen({ navigation, route }: ScreenProps<'Roulette'>): 
         }
         end={
           <>
-            <EventPicker params={params} onChange={setParams} />
+            <EventPicker params={params} onChange={form.setParams} />
             <Card>
               <EstimateField
                 text={estimateText}
@@ -80,10 +72,10 @@ export function RouletteScreen({ navigation, route }: ScreenProps<'Roulette'>): 
               />
             </Card>
             <Card>
-              <SampleSizeField text={sampleSizeText} onChangeText={setSampleSizeText} />
+              <SampleSizeField text={form.sampleSizeText} onChangeText={form.setSampleSizeText} />
             </Card>
             <Button
-              variant="link"
+              variant="secondary"
               label="Step through trials"
               icon={StepForward}
               isDisabled={!isSetupValid}

@@ -16,6 +16,7 @@ import { useAnnouncement } from '../../../ui/feedback/useAnnouncement';
 import { Screen } from '../../../ui/layout/Screen';
 import { TwoPane } from '../../../ui/layout/TwoPane';
 import { ScreenHeadline } from '../../../ui/text/ScreenHeadline';
+import { RandomVariationLink } from '../randomVariation/RandomVariationLink';
 import { MissingRunScreen } from '../result/MissingRunScreen';
 import { ResultFooter } from '../result/ResultFooter';
 import { describeEvent } from '../roulette/describeEvent';
@@ -26,7 +27,6 @@ import { NextSpinCard } from './NextSpinCard';
 import { RunDistributionCard } from './RunDistributionCard';
 import { SpinPagesCard } from './SpinPagesCard';
 import { useStreakRunner } from './useStreakRunner';
-import { RandomVariationLink } from '../randomVariation/RandomVariationLink';
 
 export function StreakResultScreen({
   navigation,

@@ -1,32 +1,23 @@
-import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { formatInteger } from '../../../format/formatNumber';
 import type { ScreenProps } from '../../../navigation/routes';
-import { Button } from '../../../ui/controls/Button';
 import { Card } from '../../../ui/layout/Card';
 import { Screen } from '../../../ui/layout/Screen';
 import { TwoPane } from '../../../ui/layout/TwoPane';
+import { ScreenHeadline } from '../../../ui/text/ScreenHeadline';
 import { EventPicker } from '../roulette/EventPicker';
 import { IndependenceNote } from '../roulette/IndependenceNote';
+import { RunSpinsButton } from '../roulette/RunSpinsButton';
 import { useSpinSetup } from '../roulette/useSpinSetup';
 import { JobStatus } from '../run/JobStatus';
 import { SampleSizeField } from '../setup/SampleSizeField';
-import { ScreenHeadline } from '../../../ui/text/ScreenHeadline';
 import { SampleSpinsCard } from './SampleSpinsCard';
 import { useStreakRunner } from './useStreakRunner';
 
 export function StreakSetupScreen({ navigation, route }: ScreenProps<'StreakLab'>): ReactElement {
-  const { params, setParams, isEventValid, sampleSize, sampleSizeText, setSampleSizeText } =
-    useSpinSetup(route.params);
+  const { params, ...form } = useSpinSetup(route.params);
   const { runActor, startRun } = useStreakRunner(routeParams =>
     navigation.navigate('StreakResult', routeParams),
   );
-
-  function runTrials(): void {
-    if (sampleSize !== null) {
-      startRun({ params, sampleSize });
-    }
-  }
 
   return (
     <Screen
@@ -34,11 +25,11 @@ export function StreakSetupScreen({ navigation, route }: ScreenProps<'StreakLab'
       footer={
         <>
           <JobStatus runActor={runActor} labType="roulette" />
-          <Button
-            label={sampleSize === null ? 'Run spins' : `Run ${formatInteger(sampleSize)} spins`}
-            icon={Play}
-            isDisabled={!isEventValid || sampleSize === null}
-            onPress={runTrials}
+          <RunSpinsButton
+            sampleSize={form.sampleSize}
+            areOtherFieldsValid={form.isEventValid}
+            unit="spins"
+            onRun={sampleSize => startRun({ params, sampleSize })}
           />
         </>
       }
@@ -56,9 +47,9 @@ export function StreakSetupScreen({ navigation, route }: ScreenProps<'StreakLab'
         }
         end={
           <>
-            <EventPicker params={params} onChange={setParams} />
+            <EventPicker params={params} onChange={form.setParams} />
             <Card>
-              <SampleSizeField text={sampleSizeText} onChangeText={setSampleSizeText} />
+              <SampleSizeField text={form.sampleSizeText} onChangeText={form.setSampleSizeText} />
             </Card>
           </>
         }
