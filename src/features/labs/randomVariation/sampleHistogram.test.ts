@@ -35,16 +35,16 @@ describe('binSuccessCounts', () => {
     const sample = { sampleSize: 1_000, successCounts: [289, 290, 309, 310] };
 
     expect(binSuccessCounts(sample, FULL_AXIS, 0.3)).toEqual([
-      { minCount: 270, maxCount: 289, repeatCount: 1 },
+      { minCount: 289, maxCount: 289, repeatCount: 1 },
       { minCount: 290, maxCount: 309, repeatCount: 2 },
-      { minCount: 310, maxCount: 329, repeatCount: 1 },
+      { minCount: 310, maxCount: 310, repeatCount: 1 },
     ]);
   });
 
-  test('clips the outer bins to 0 and sampleSize', () => {
+  test('clips the outer bins to the observed counts', () => {
     expect(
-      binSuccessCounts({ sampleSize: 1_000, successCounts: [0, 1_000] }, FULL_AXIS, 0.3),
-    ).toMatchObject([{ minCount: 0 }, { maxCount: 1_000 }]);
+      binSuccessCounts({ sampleSize: 1_000, successCounts: [3, 997] }, FULL_AXIS, 0.3),
+    ).toMatchObject([{ minCount: 3 }, { maxCount: 997 }]);
   });
 
   test('counts in each bin exactly the repeats within its range', () => {

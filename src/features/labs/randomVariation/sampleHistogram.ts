@@ -36,6 +36,7 @@ export function calculateSharedAxis(
 /**
  * Returns the non-empty bins in ascending order. Each spans a whole number of success counts, so
  * that none collects more counts than its neighbors, and one is centered on the expected count.
+ * The outer bins end at the lowest and highest observed counts.
  */
 export function binSuccessCounts(
   { successCounts, sampleSize }: RepeatedSample,
@@ -51,8 +52,8 @@ export function binSuccessCounts(
     repeats => repeats.length,
     successCount => originCount + Math.floor((successCount - originCount) / binWidth) * binWidth,
   ).map(([startCount, repeatCount]) => ({
-    minCount: Math.max(startCount, 0),
-    maxCount: Math.min(startCount + binWidth - 1, sampleSize),
+    minCount: Math.max(startCount, successCounts[0]),
+    maxCount: Math.min(startCount + binWidth - 1, successCounts[successCounts.length - 1]),
     repeatCount,
   }));
 }
