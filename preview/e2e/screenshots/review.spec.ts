@@ -57,6 +57,7 @@ test('Review with one run', async ({ page }) => {
   await openReview(page, storage => saveRuns(storage, ['14T09:30']));
   await captureState(page, 'review-one-run');
   await pressButton(page, 'Reset all data');
+  await page.getByRole('dialog').waitFor();
   await captureState(page, 'review-reset-dialog');
 });
 

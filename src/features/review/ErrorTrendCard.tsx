@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ExperimentRun } from '../../experiments/experimentRun';
 import { LineChart } from '../../ui/charts/LineChart';
+import type { ReferenceLine } from '../../ui/charts/lineChartLayout';
 import { Card } from '../../ui/layout/Card';
 import { useWindowClass } from '../../ui/layout/useWindowClass';
 import { AppText } from '../../ui/text/AppText';
@@ -35,10 +36,21 @@ function TrendChart({ trend }: { trend: ErrorTrend }): ReactElement {
   const { isTablet } = useWindowClass();
   const { subject, points, ...axes } = trend;
   const summary = summarizeTrend(trend);
+  // One point draws no line, so its level is labelled and shaded across the whole chart.
+  const [{ y: firstY, errorText }] = points;
+  const isSinglePoint = points.length === 1;
+  const shadedPoints = isSinglePoint ? axes.xDomain.map(x => ({ x, y: firstY })) : points;
+  const levelLine: ReferenceLine = {
+    value: firstY,
+    label: errorText,
+    color: 'estimate',
+    pattern: 'dotted',
+  };
+
   return (
     <>
       <AppText preset="caption" color="textMuted">
-        {subject}, in percentage points. Lower is closer.
+        {subject}, in percentage points.
       </AppText>
       <LineChart
         {...axes}
@@ -48,12 +60,15 @@ function TrendChart({ trend }: { trend: ErrorTrend }): ReactElement {
         color="estimate"
         band={{
           color: 'estimateSoft',
-          ranges: points.map(({ x, y }) => ({ x, minY: 0, maxY: y })),
+          ranges: shadedPoints.map(({ x, y }) => ({ x, minY: 0, maxY: y })),
         }}
+        referenceLines={isSinglePoint ? [levelLine] : []}
         marksEveryPoint={points.length <= MAX_MARKER_COUNT}
         plotHeight={isTablet ? 200 : 112}
       />
-      <AppText preset="caption">{summary}</AppText>
+      <AppText preset="caption" style={styles.summary}>
+        {summary}
+      </AppText>
     </>
   );
 }
@@ -63,7 +78,7 @@ function summarizeTrend({ points }: ErrorTrend): string {
   const last = points[points.length - 1];
   return first === last
     ? `Your estimate was ${last.errorText} off. Run another lab to start a trend.`
-    : `From ${first.errorText} ${first.timeText} to ${last.errorText} ${last.timeText}.`;
+    : `You went from ${first.errorText} off ${first.timeText} to ${last.errorText} off ${last.timeText}. Lower is closer.`;
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACING.xs } });
+const styles = StyleSheet.create({ card: { gap: SPACING.xs }, summary: { marginTop: SPACING.sm } });

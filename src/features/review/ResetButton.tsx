@@ -1,27 +1,42 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { Button } from '../../ui/controls/Button';
 import { Dialog } from '../../ui/feedback/Dialog';
 
+const DOUBLE_TAP_TIMEOUT_MS = 300;
+
 /** Calls `onReset` only after confirmation. */
 export function ResetButton({ onReset }: { onReset: () => void }): ReactElement {
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [dialogState, setDialogState] = useState<'closed' | 'requested' | 'open'>('closed');
+
+  // The dialog's Reset button can appear under the finger, where a double tap would confirm it.
+  useEffect(() => {
+    if (dialogState !== 'requested') {
+      return undefined;
+    }
+    const timeoutId = setTimeout(() => setDialogState('open'), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [dialogState]);
 
   function confirmReset(): void {
-    setIsConfirming(false);
+    setDialogState('closed');
     onReset();
   }
 
   return (
     <>
-      <Button label="Reset all data" variant="dangerLink" onPress={() => setIsConfirming(true)} />
-      {isConfirming && (
+      <Button
+        label="Reset all data"
+        variant="dangerLink"
+        onPress={() => setDialogState('requested')}
+      />
+      {dialogState === 'open' && (
         <Dialog
           title="Reset all data?"
           message="This erases all lesson progress, challenge scores and runs saved on this device, and cannot be undone. The lessons and the glossary stay."
           confirmLabel="Reset"
           onConfirm={confirmReset}
-          onCancel={() => setIsConfirming(false)}
+          onCancel={() => setDialogState('closed')}
         />
       )}
     </>

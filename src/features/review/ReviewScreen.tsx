@@ -34,6 +34,10 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>): ReactElemen
     [navigation],
   );
 
+  function openLabs(): void {
+    navigation.navigate('LabList');
+  }
+
   function resetData(): void {
     resetUserData();
     announceMessage('All data reset');
@@ -49,10 +53,7 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>): ReactElemen
 
   if (!hasRecords && deletedRuns.length === 0) {
     return (
-      <EmptyReview
-        onOpenLabs={() => navigation.navigate('LabList')}
-        onOpenLessons={() => navigation.navigate('LessonList')}
-      />
+      <EmptyReview onOpenLabs={openLabs} onOpenLessons={() => navigation.navigate('LessonList')} />
     );
   }
 
@@ -71,6 +72,7 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>): ReactElemen
           currentTime={currentTime}
           header={isWide ? undefined : overview}
           onOpenRun={openRun}
+          onOpenLabs={openLabs}
         />
       </View>
     </Screen>

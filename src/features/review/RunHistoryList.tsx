@@ -3,9 +3,8 @@ import { SectionList, View } from 'react-native';
 
 import type { ExperimentRun } from '../../experiments/experimentRun';
 import { useStorage } from '../../storage/hooks';
+import { LinkCard } from '../../ui/controls/LinkCard';
 import { announceMessage } from '../../ui/feedback/useAnnouncement';
-import { Card } from '../../ui/layout/Card';
-import { AppText } from '../../ui/text/AppText';
 import { SectionHeading } from '../../ui/text/SectionHeading';
 import { createThemedStyles } from '../../ui/theme/createThemedStyles';
 import { RADII, SPACING } from '../../ui/theme/dimensions';
@@ -20,6 +19,7 @@ interface RunHistoryListProps {
   currentTime: Date;
   header?: ReactElement;
   onOpenRun: (run: ExperimentRun) => void;
+  onOpenLabs: () => void;
 }
 
 export function RunHistoryList({
@@ -28,6 +28,7 @@ export function RunHistoryList({
   currentTime,
   header,
   onOpenRun,
+  onOpenLabs,
 }: RunHistoryListProps): ReactElement {
   const styles = useStyles();
   const storage = useStorage();
@@ -63,11 +64,12 @@ export function RunHistoryList({
       contentContainerStyle={styles.listContent}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <Card title="No runs yet" style={styles.emptyCard}>
-          <AppText preset="caption" color="textMuted">
-            Every experiment that you run is saved here.
-          </AppText>
-        </Card>
+        <LinkCard
+          illustration="twoDice"
+          caption="No runs yet"
+          title="Run a lab"
+          onPress={onOpenLabs}
+        />
       }
       renderSectionHeader={({ section }) => <SectionHeading title={section.title} />}
       renderItem={({ item: run, index, section }) => (
@@ -97,7 +99,6 @@ const useStyles = createThemedStyles(colors => ({
   // Reaches over the screen's margins, so that the scroll indicator does not cover the cards.
   list: { flex: 1, marginHorizontal: -SPACING.lg },
   listContent: { padding: SPACING.lg, paddingTop: SPACING.xs },
-  emptyCard: { gap: SPACING.xs },
   cardPart: {
     borderLeftWidth: 1,
     borderRightWidth: 1,

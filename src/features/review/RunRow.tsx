@@ -18,6 +18,7 @@ import { SPACING } from '../../ui/theme/dimensions';
 import type { Tone } from '../../ui/theme/tones';
 
 export const THUMBNAIL_SIZE = 44;
+const NO_BREAK_SPACE = '\u00A0';
 
 interface RunRowProps {
   run: ExperimentRun;
@@ -33,12 +34,10 @@ export const RunRow = memo(function RunRowContent({
 }: RunRowProps): ReactElement {
   const { isNarrow, hasLargeText } = useWindowClass();
   const { eventLabel, labType } = run.config;
-  const sampleSizeText = formatInteger(run.sampleSize);
-  const details = isStreakRun(run)
-    ? ['Streak Lab', `${sampleSizeText} spins`]
-    : [LAB_NAMES[labType], `${sampleSizeText} trials`];
+  const labName = isStreakRun(run) ? 'Streak Lab' : LAB_NAMES[labType];
+  const sampleSizeText = `${formatInteger(run.sampleSize)} ${isStreakRun(run) ? 'spins' : 'trials'}`;
   const { label, spokenLabel, tone } = describeResult(run);
-  const runName = [eventLabel, ...details].join(', ');
+  const runName = `${eventLabel}, ${labName}, ${sampleSizeText}`;
 
   return (
     <>
@@ -55,7 +54,7 @@ export const RunRow = memo(function RunRowContent({
           <View style={styles.text}>
             <AppText preset="bodyStrong">{eventLabel}</AppText>
             <AppText preset="caption" color="textMuted">
-              {details.join(' · ')}
+              {`${labName} · ${sampleSizeText.replace(' ', NO_BREAK_SPACE)}`}
             </AppText>
           </View>
           <Badge label={label} tone={tone} />
