@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import Svg from 'react-native-svg';
 import { OBJECT_DRAWINGS } from './objectDrawings';
+import { STATUS_DRAWINGS } from './statusDrawings';
 import { TOPIC_DRAWINGS } from './topicDrawings';
 
-const DRAWINGS = { ...OBJECT_DRAWINGS, ...TOPIC_DRAWINGS };
+const DRAWINGS = { ...OBJECT_DRAWINGS, ...STATUS_DRAWINGS, ...TOPIC_DRAWINGS };
 
 export type IllustrationName = keyof typeof DRAWINGS;
 
