@@ -9,12 +9,7 @@ import { RADII, SPACING } from '../theme/dimensions';
 import { useDisplayScale } from '../theme/displayScale';
 import { ChartLabel, useChartLabelMetrics } from './ChartLabel';
 import { type ChartBand, LineChartFrame } from './LineChartFrame';
-import {
-  type ChartAxes,
-  type ReferenceLine,
-  calculatePlotLayout,
-  positionReferenceLabels,
-} from './lineChartLayout';
+import { type ChartAxes, type ReferenceLine, calculatePlotLayout } from './lineChartLayout';
 import { type ChartPoint, LineChartPath } from './LineChartPath';
 
 /** The screen-reader alternative to scrubbing. */
@@ -67,8 +62,9 @@ export function LineChart({
   const activeX = getX(activePoint.x);
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    const delta = nativeEvent.actionName === 'nextPoint' ? 1 : -1;
-    const pointIndex = ((activeIndex ?? -1) + delta + 2 * points.length) % points.length;
+    const offsetIndex =
+      nativeEvent.actionName === 'nextPoint' ? (activeIndex ?? -1) + 1 : (activeIndex ?? 0) - 1;
+    const pointIndex = (offsetIndex + points.length) % points.length;
     setScrubIndex(pointIndex);
     announceMessage(describePoint(pointIndex));
   }
@@ -92,13 +88,6 @@ export function LineChart({
           onScrub={setScrubIndex}
         />
         <View style={styles.overlay}>
-          {positionReferenceLabels(referenceLines, layout).map(({ line, bounds }) => (
-            <View key={line.label} style={[styles.referenceLabelBounds, bounds]}>
-              <ChartLabel preset="axisStrong" color={line.color} style={styles.referenceLabel}>
-                {line.label}
-              </ChartLabel>
-            </View>
-          ))}
           <Svg width={width} height={height} style={styles.overlay}>
             {activeIndex !== null && (
               <Line x1={activeX} x2={activeX} y1={0} y2={bottom} stroke={colors.text} />
@@ -131,8 +120,6 @@ export function LineChart({
 
 const useStyles = createThemedStyles(colors => ({
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  referenceLabelBounds: { position: 'absolute', alignItems: 'flex-end' },
-  referenceLabel: { paddingHorizontal: 3, borderRadius: 4, backgroundColor: colors.surface },
   readout: {
     position: 'absolute',
     left: 0,

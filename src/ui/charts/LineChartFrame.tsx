@@ -1,8 +1,9 @@
 import { area } from 'd3-shape';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 import { type ColorName, useColors } from '../theme/colors';
+import { createThemedStyles } from '../theme/createThemedStyles';
 import { SPACING } from '../theme/dimensions';
 import { useDisplayScale } from '../theme/displayScale';
 import { ChartLabel } from './ChartLabel';
@@ -10,6 +11,7 @@ import {
   type ChartAxes,
   type PlotLayout,
   type ReferenceLine,
+  positionReferenceLabels,
   selectVisibleXTicks,
 } from './lineChartLayout';
 
@@ -40,6 +42,7 @@ export function LineChartFrame({
   band,
   referenceLines,
 }: LineChartFrameProps): ReactElement {
+  const styles = useStyles();
   const colors = useColors();
   const displayScale = useDisplayScale();
   const { width, left, right, bottom, lineHeight, characterWidth, getX, getY } = layout;
@@ -97,8 +100,19 @@ export function LineChartFrame({
           </ChartLabel>
         );
       })}
+      {positionReferenceLabels(referenceLines, layout).map(({ line, bounds }) => (
+        <View key={line.label} style={[styles.referenceLabelBounds, bounds]}>
+          <ChartLabel preset="axisStrong" color={line.color} style={styles.referenceLabel}>
+            {line.label}
+          </ChartLabel>
+        </View>
+      ))}
     </>
   );
 }
 
-const styles = StyleSheet.create({ positioned: { position: 'absolute' } });
+const useStyles = createThemedStyles(colors => ({
+  positioned: { position: 'absolute' },
+  referenceLabelBounds: { position: 'absolute', alignItems: 'flex-end' },
+  referenceLabel: { paddingHorizontal: 3, borderRadius: 4, backgroundColor: colors.surface },
+}));

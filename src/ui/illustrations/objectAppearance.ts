@@ -46,3 +46,8 @@ export function getRankSymbol(rank: NamedCard['rank']): string {
 export function getCardAppearance({ suit, rank }: NamedCard): { suit: SuitName; rank: string } {
   return { suit: `${suit}s`, rank: getRankSymbol(rank) };
 }
+
+/** "A" for the first sector of a spinner. Digits would be mistaken for its weights. */
+export function getSectorLetter(outcomeIndex: number): string {
+  return String.fromCharCode('A'.charCodeAt(0) + outcomeIndex);
+}

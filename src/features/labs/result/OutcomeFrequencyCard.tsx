@@ -70,9 +70,9 @@ export function OutcomeFrequencyCard({
   }
 
   return (
-    <Card title="Outcome frequency" style={styles.card}>
+    <Card title="Outcome frequency">
       {renderChart()}
-      <View>
+      <View style={styles.footer}>
         <View style={styles.legend}>
           <LegendItem label="Your event" color="observed" swatch="area" />
           <LegendItem label="Other" color="observedMuted" swatch="area" />
@@ -104,6 +104,7 @@ function getAxisTitle({ labType, params }: LabSetup): string {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: SPACING.xs },
+  // The Disclosure's touch target supplies most of the card's bottom padding.
+  footer: { marginBottom: -SPACING.md },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
 });

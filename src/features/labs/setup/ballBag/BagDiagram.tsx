@@ -11,7 +11,7 @@ import { BallShape } from '../../../../ui/illustrations/Ball';
 import { useMeasuredWidth } from '../../../../ui/layout/useMeasuredWidth';
 import { useWindowClass } from '../../../../ui/layout/useWindowClass';
 import { AppText } from '../../../../ui/text/AppText';
-import { getBallAppearance } from '../../objectAppearance';
+import { getBallAppearance } from '../../../../ui/illustrations/objectAppearance';
 
 const MAX_CELL_SIZE = 56;
 

@@ -8,7 +8,7 @@ import { Button } from '../../../../ui/controls/Button';
 import { FieldError } from '../../../../ui/controls/FieldError';
 import { Ball } from '../../../../ui/illustrations/Ball';
 import { SPACING } from '../../../../ui/theme/dimensions';
-import { getBallAppearance } from '../../objectAppearance';
+import { getBallAppearance } from '../../../../ui/illustrations/objectAppearance';
 import { CountField } from '../CountField';
 import type { SetupValidation } from '../validateSetup';
 import type { BallBagDraft } from './ballBagDraft';

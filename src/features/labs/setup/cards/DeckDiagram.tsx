@@ -14,7 +14,7 @@ import { PlayingCardShape } from '../../../../ui/illustrations/PlayingCard';
 import { useMeasuredWidth } from '../../../../ui/layout/useMeasuredWidth';
 import { AppText } from '../../../../ui/text/AppText';
 import { SPACING } from '../../../../ui/theme/dimensions';
-import { getCardAppearance } from '../../objectAppearance';
+import { getCardAppearance } from '../../../../ui/illustrations/objectAppearance';
 
 // In viewBox units, in which a card is 100 wide.
 const CELL_WIDTH = 108;

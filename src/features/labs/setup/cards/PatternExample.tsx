@@ -6,7 +6,7 @@ import { PlayingCard } from '../../../../ui/illustrations/PlayingCard';
 import { useMeasuredWidth } from '../../../../ui/layout/useMeasuredWidth';
 import { AppText } from '../../../../ui/text/AppText';
 import { SPACING } from '../../../../ui/theme/dimensions';
-import { getCardAppearance } from '../../objectAppearance';
+import { getCardAppearance } from '../../../../ui/illustrations/objectAppearance';
 import { PATTERN_EXAMPLES } from './patternExamples';
 
 const MAX_CARD_WIDTH = 84;

@@ -10,7 +10,7 @@ import { TextBox } from '../../../../ui/controls/TextBox';
 import { Ball } from '../../../../ui/illustrations/Ball';
 import { SECTOR_COLORS } from '../../../../ui/illustrations/Spinner';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../../ui/theme/dimensions';
-import { getSectorLetter } from '../../objectAppearance';
+import { getSectorLetter } from '../../../../ui/illustrations/objectAppearance';
 import type { SetupValidation } from '../validateSetup';
 import type { WeightedDraft } from './weightedDraft';
 

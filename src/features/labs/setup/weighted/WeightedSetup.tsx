@@ -15,7 +15,7 @@ import { Spinner } from '../../../../ui/illustrations/Spinner';
 import { Card } from '../../../../ui/layout/Card';
 import { useWindowClass } from '../../../../ui/layout/useWindowClass';
 import { SPACING } from '../../../../ui/theme/dimensions';
-import { getSectorLetter } from '../../objectAppearance';
+import { getSectorLetter } from '../../../../ui/illustrations/objectAppearance';
 import { ObjectPanel } from '../../ObjectPanel';
 import { EventField } from '../EventField';
 import { SetupForm } from '../SetupForm';

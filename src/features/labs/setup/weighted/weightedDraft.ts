@@ -1,7 +1,7 @@
 import type { WeightedParams } from '../../../../experiments/labs/weighted';
 import { parseWeight } from '../../../../format/parseNumber';
 import { convertToNumber } from '../../../../probability/ratio';
-import { getSectorLetter } from '../../objectAppearance';
+import { getSectorLetter } from '../../../../ui/illustrations/objectAppearance';
 import { type SetupValidation, validateSetup } from '../validateSetup';
 
 /** Too small to see beside a valid weight, and still gives a spinner when no weight is valid. */
