@@ -12,7 +12,7 @@ import { Tumble } from '../../../ui/motion/Tumble';
 import { DURATIONS_MS } from '../../../ui/motion/useAnimatedNumber';
 import { AppText } from '../../../ui/text/AppText';
 import { SPACING } from '../../../ui/theme/dimensions';
-import { getSectorLetter } from '../objectAppearance';
+import { getSectorLetter } from '../../../ui/illustrations/objectAppearance';
 import { EventWheel } from '../roulette/EventWheel';
 import { DrawnBalls, DrawnCards } from './DrawnObjects';
 
