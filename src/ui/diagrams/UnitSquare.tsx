@@ -82,7 +82,7 @@ export function UnitSquare({
           <Animated.View style={[styles.row, rowStyle]} />
           <Animated.View style={[styles.overlap, overlapStyle]} />
           <Svg width={side} height={side} style={StyleSheet.absoluteFill}>
-            <Path d={gridPath} stroke={colors.surface} strokeOpacity={0.55} />
+            <Path d={gridPath} stroke={colors.surface} strokeOpacity={0.75} />
           </Svg>
           <Animated.View
             style={[

@@ -17,7 +17,6 @@ import { type StatTile, StatTiles } from '../../../ui/charts/StatTiles';
 import { AccessibleImage } from '../../../ui/diagrams/AccessibleImage';
 import { DURATIONS_MS, useAnimatedNumber } from '../../../ui/motion/useAnimatedNumber';
 import { type ColorName, useColors } from '../../../ui/theme/colors';
-import { SPACING } from '../../../ui/theme/dimensions';
 import { SliderRow } from './SliderRow';
 import { usePlotLayout } from './usePlotLayout';
 import { VisualFrame } from './VisualFrame';
@@ -39,6 +38,13 @@ const IMPOSSIBLE_BAND: ChartBand = {
   color: 'dangerSoft',
   ranges: AXES.xDomain.map(x => ({ x, minY: 1, maxY: MAX_Y })),
 };
+
+/** `x` and `y` give each label's top left corner, in the units of the axes. */
+const PLOT_LABELS = [
+  { text: 'Straight line', color: 'estimate', x: 9.7, y: 1.46 },
+  { text: 'Impossible', color: 'danger', x: 12.5, y: 1.18 },
+  { text: 'True chance', color: 'primary', x: 12.5, y: 0.84 },
+] as const;
 
 function describeError(rollCount: number): string {
   const linearEstimate = SIX_PROBABILITY.mul(rollCount);
@@ -89,21 +95,12 @@ interface CurvePlotProps {
 function CurvePlot({ description, rollCount }: CurvePlotProps): ReactElement {
   const colors = useColors();
   const { layout, height, onLayout } = usePlotLayout(AXES, PLOT_HEIGHT);
-  const { width, lineHeight, getX, getY } = layout;
+  const { width, getX, getY } = layout;
   const curvePoints = range(MAX_ROLL_COUNT + 1).map(count => ({
     x: getX(count),
     y: getY(approximateAtLeastOneProbability(count, SIX_PROBABILITY)),
   }));
   const lineEndRollCount = MAX_Y * FACE_COUNT;
-
-  function renderLabel(text: string, color: ColorName, endX: number, y: number): ReactElement {
-    const position = { right: width - getX(endX) + SPACING.sm, top: getY(y) - lineHeight / 2 };
-    return (
-      <ChartLabel preset="axisStrong" color={color} style={[styles.positioned, position]}>
-        {text}
-      </ChartLabel>
-    );
-  }
 
   return (
     <AccessibleImage description={description} style={{ height }} onLayout={onLayout}>
@@ -129,9 +126,16 @@ function CurvePlot({ description, rollCount }: CurvePlotProps): ReactElement {
           <Circle key={x} cx={x} cy={y} r={3.5} fill={colors.primary} />
         ))}
       </Svg>
-      {renderLabel('Impossible', 'danger', MAX_ROLL_COUNT, 1.38)}
-      {renderLabel('Straight line', 'estimate', 8.2, 1.38)}
-      {renderLabel('True chance', 'primary', MAX_ROLL_COUNT, 0.8)}
+      {PLOT_LABELS.map(({ text, color, x, y }) => (
+        <ChartLabel
+          key={text}
+          preset="axisStrong"
+          color={color}
+          style={[styles.positioned, { left: getX(x), top: getY(y) }]}
+        >
+          {text}
+        </ChartLabel>
+      ))}
       {rollCount <= lineEndRollCount && (
         <Marker x={getX(rollCount)} y={getY(rollCount / FACE_COUNT)} color="estimate" />
       )}

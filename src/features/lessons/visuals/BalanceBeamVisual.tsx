@@ -35,7 +35,8 @@ export function BalanceBeamVisual(): ReactElement {
     })),
   );
   const meanText = formatNumber(mean, MEAN_PLACE_COUNT);
-  const relation = mean.round(MEAN_PLACE_COUNT).equals(mean) ? '=' : '≈';
+  const isExact = mean.round(MEAN_PLACE_COUNT).equals(mean);
+  const positionText = `${isExact ? 'at' : 'near'} ${meanText}`;
   const division = `${formatCount(totalGoalCount, GOAL_NOUN)} ÷ ${formatCount(totalMatchCount, MATCH_NOUN)}`;
   const barTexts = matchCounts.map(
     (matchCount, goalCount) =>
@@ -50,15 +51,15 @@ export function BalanceBeamVisual(): ReactElement {
 
   return (
     <VisualFrame
-      readout={<FormulaBlock lines={[`${division} ${relation} ${meanText}`]} />}
+      readout={<FormulaBlock lines={[`${division} ${isExact ? '=' : '≈'} ${meanText}`]} />}
       summary={
         mean.d === 1n
           ? `This time the beam balances on a whole number: ${meanText}.`
-          : `It balances at ${meanText}, a score no match can have.`
+          : `No match can have ${meanText} goals, yet the beam balances there.`
       }
     >
       <BalanceBeam
-        description={`A beam that balances at ${meanText}. It holds ${barTexts.join(', ')}.`}
+        description={`A beam that balances ${positionText}. It holds ${barTexts.join(', ')}.`}
         bars={matchCounts.map((weight, value) => ({ value, weight, label: String(value) }))}
         mean={{ value: totalGoalCount / totalMatchCount, label: `Mean ${meanText}` }}
         maxBlockCount={MAX_MATCH_COUNT}
@@ -86,7 +87,7 @@ export function BalanceBeamVisual(): ReactElement {
                   onPress={() => changeMatchCount(goalCount, -1)}
                 />
               </View>
-              <ChartLabel>{goalsText}</ChartLabel>
+              <ChartLabel align="center">{goalsText}</ChartLabel>
             </View>
           );
         })}

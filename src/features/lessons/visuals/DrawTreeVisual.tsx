@@ -81,7 +81,7 @@ export function DrawTreeVisual(): ReactElement {
   return (
     <VisualFrame
       readout={<FormulaBlock lines={formulaLines} />}
-      summary={`After a ${firstColor}, ${secondColor} is ${second.n} of ${second.d} balls. Tap another path.`}
+      summary={`After ${firstColor}, ${secondColor} is ${formatRatio(second)}. Tap any path.`}
     >
       <SwitchRow label="Replacement" isOn={withReplacement} onChange={setWithReplacement} />
       <Grid columnCount={2} gap={SPACING.sm}>

@@ -30,6 +30,7 @@ function describeDays(rainPercent: number, wetDayCount: number): string {
 }
 
 export function TrialGridVisual(): ReactElement {
+  const styles = useStyles();
   const { generateRandomNumber } = useServices();
   const [rainPercent, setRainPercent] = useState(70);
   // Each day keeps its random number, so raising the probability only ever adds wet days.
@@ -57,7 +58,10 @@ export function TrialGridVisual(): ReactElement {
       >
         <AppText preset="heading">{countsText}</AppText>
       </ActionHeader>
-      <AccessibleImage description={`${DAY_COUNT} simulated days: ${countsText}`}>
+      <AccessibleImage
+        description={`${DAY_COUNT} simulated days: ${countsText}`}
+        style={styles.grid}
+      >
         <Grid columnCount={10} gap={3}>
           {isWetByDay.map((isWet, dayIndex) => (
             <MemoizedDayCell key={dayIndex} isWet={isWet} />
@@ -94,8 +98,9 @@ function DayCell({ isWet }: { isWet: boolean }): ReactElement {
 const MemoizedDayCell = memo(DayCell);
 
 const useStyles = createThemedStyles(colors => ({
+  grid: { alignSelf: 'center', width: '100%', maxWidth: 380 },
   day: {
-    height: 23,
+    aspectRatio: 1.25,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: CELL_RADIUS,

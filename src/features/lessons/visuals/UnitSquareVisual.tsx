@@ -22,7 +22,7 @@ export function UnitSquareVisual(): ReactElement {
       readout={<FormulaBlock lines={[`P(both) = ${lateText} × ${quizText} = ${bothText}`]} />}
       summary={
         both.equals(0)
-          ? 'No overlap, but only as one event is impossible.'
+          ? 'It vanishes only when an event is impossible.'
           : `Both happen on ${formatPercentage(both)} of mornings.`
       }
     >

@@ -8,6 +8,7 @@ import { approximateBinomialDistribution } from '../../../../probability/binomia
 import { createRatio } from '../../../../probability/ratio';
 import { ChartLabel, useChartLabelMetrics } from '../../../../ui/charts/ChartLabel';
 import { AccessibleImage } from '../../../../ui/diagrams/AccessibleImage';
+import { useFittedFontSize } from '../../../../ui/diagrams/useFittedFontSize';
 import { useMeasuredWidth } from '../../../../ui/layout/useMeasuredWidth';
 import { DURATIONS_MS, useAnimatedNumber } from '../../../../ui/motion/useAnimatedNumber';
 import { useColors } from '../../../../ui/theme/colors';
@@ -34,6 +35,8 @@ export function GaltonBoard({ binCounts, fallingBalls, onLand }: GaltonBoardProp
   const { width, onLayout } = useMeasuredWidth();
   const { lineHeight } = useChartLabelMetrics();
   const binWidth = width / BIN_COUNT;
+  const maxCountLength = formatInteger(Math.max(...binCounts)).length;
+  const countFontSize = useFittedFontSize('axisStrong', maxCountLength, binWidth - 4 * BIN_INSET);
 
   const outlineBallCount = Math.max(sum(binCounts), MIN_OUTLINE_BALL_COUNT);
   const outlineCounts = BIN_PROBABILITIES.map(probability => probability * outlineBallCount);
@@ -55,7 +58,12 @@ export function GaltonBoard({ binCounts, fallingBalls, onLand }: GaltonBoardProp
         ))}
         <View style={styles.bins}>
           {binCounts.map((count, binIndex) => (
-            <BinContents key={binIndex} count={count} height={count * heightPerBall} />
+            <BinContents
+              key={binIndex}
+              count={count}
+              height={count * heightPerBall}
+              fontSize={countFontSize}
+            />
           ))}
         </View>
         <Svg width={width} height={BOARD_HEIGHT + 1} style={StyleSheet.absoluteFill}>
@@ -107,19 +115,19 @@ function PegsAndBins({ binWidth }: { binWidth: number }): ReactElement {
 
 const MemoizedPegsAndBins = memo(PegsAndBins);
 
-function BinContents({ count, height }: { count: number; height: number }): ReactElement {
+interface BinContentsProps {
+  count: number;
+  height: number;
+  fontSize: number;
+}
+
+function BinContents({ count, height, fontSize }: BinContentsProps): ReactElement {
   const styles = useStyles();
   const animatedHeight = useAnimatedNumber(height, { durationMs: DURATIONS_MS.short });
   const heightStyle = useAnimatedStyle(() => ({ height: animatedHeight.get() }));
   return (
     <View style={styles.bin}>
-      <ChartLabel
-        preset="axisStrong"
-        color="observed"
-        align="center"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
+      <ChartLabel preset="axisStrong" color="observed" align="center" style={{ fontSize }}>
         {count > 0 ? formatInteger(count) : ''}
       </ChartLabel>
       <Animated.View style={[styles.bar, heightStyle]} />
@@ -131,7 +139,7 @@ const useStyles = createThemedStyles(colors => ({
   board: { height: BOARD_HEIGHT, justifyContent: 'flex-end' },
   bins: { flexDirection: 'row', height: BIN_HEIGHT },
   bin: { flex: 1, justifyContent: 'space-between', paddingTop: 2, paddingHorizontal: BIN_INSET },
-  bar: { borderRadius: 4, backgroundColor: colors.observed },
+  bar: { borderRadius: 4, backgroundColor: colors.observedMuted },
   binLabels: { flexDirection: 'row', marginTop: SPACING.xs },
   binLabel: { flex: 1, textAlign: 'center' },
 }));

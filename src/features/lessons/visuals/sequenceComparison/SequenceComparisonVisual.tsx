@@ -2,10 +2,13 @@ import { range } from 'd3-array';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import { formatPercentage } from '../../../../format/formatNumber';
 import { useServices } from '../../../../services/ServicesProvider';
 import { Reveal } from '../../../../ui/motion/Reveal';
 import { AppText } from '../../../../ui/text/AppText';
+import { createThemedStyles } from '../../../../ui/theme/createThemedStyles';
+import { SPACING } from '../../../../ui/theme/dimensions';
 import { ActionHeader } from '../ActionHeader';
 import { VisualFrame } from '../VisualFrame';
 import {
@@ -27,6 +30,7 @@ function describeLongestRun(flips: readonly CoinSide[]): string {
 }
 
 export function SequenceComparisonVisual(): ReactElement {
+  const styles = useStyles();
   const { generateRandomNumber } = useServices();
   const [flips, setFlips] = useState<CoinSide[]>([]);
   const [generatedSequences, setGeneratedSequences] = useState(generateSequences);
@@ -48,7 +52,9 @@ export function SequenceComparisonVisual(): ReactElement {
       <ActionHeader label="Try again" icon={RotateCcw} onPress={() => setFlips([])}>
         <AppText preset="heading">Invented</AppText>
       </ActionHeader>
-      <SequenceStrip name="You" flips={flips} />
+      <View style={styles.inventedSequence}>
+        <SequenceStrip name="You" flips={flips} />
+      </View>
       <ActionHeader
         label="Flip again"
         icon={RefreshCw}
@@ -64,3 +70,7 @@ export function SequenceComparisonVisual(): ReactElement {
     </VisualFrame>
   );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  inventedSequence: { paddingBottom: SPACING.md, borderBottomWidth: 1, borderColor: colors.border },
+}));

@@ -46,7 +46,7 @@ export function SequenceStrip({ name, flips }: SequenceStripProps): ReactElement
             height={CELL_HEIGHT}
             rx={3}
             fill={OBJECT_COLORS[COIN_APPEARANCES[side].color]}
-            opacity={index >= startIndex && index < startIndex + length ? 1 : 0.55}
+            opacity={index >= startIndex && index < startIndex + length ? 1 : 0.65}
           />
         ))}
         <Rect
@@ -65,5 +65,10 @@ export function SequenceStrip({ name, flips }: SequenceStripProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  labels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginBottom: 2,
+  },
 });
