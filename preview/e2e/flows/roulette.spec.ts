@@ -12,7 +12,7 @@ test('a custom roulette event runs and leads to its random variation', async ({ 
   await pressButton(page, 'Run 1,000 trials');
   await pressButton(page, /^Random variation/);
 
-  await expect(page.getByText('Theoretical: 51.35%')).toBeVisible();
+  await expect(page.getByText('Theoretical: 51.35%')).toHaveCount(3);
 });
 
 test('the slider reaches the last of 100,000 spins', async ({ page }) => {

@@ -19,6 +19,7 @@ const BAR_GAP = 1;
 const AXIS_INSET = 14;
 const DASH_LENGTH = 4;
 const Y_LABEL_LENGTH = 3;
+const X_TICK_SPACING_CHARACTERS = 7;
 
 interface HorizontalBounds {
   left: number;
@@ -80,17 +81,24 @@ export function ProportionHistogram({
   }
 
   const theoreticalPercentage = 100 * convertToNumber(theoretical);
-  const theoreticalLabel = formatPercentage(theoretical);
-  const theoreticalBounds = getLabelBounds(theoreticalPercentage, theoreticalLabel);
-  const xTicks = ticks(axis.minPercentage, axis.maxPercentage, axisLength / (9 * characterWidth))
-    .map(percentage => ({
-      label: `${percentage}%`,
-      bounds: getLabelBounds(percentage, `${percentage}%`),
-    }))
-    .filter(tick => !areOverlapping(tick.bounds, theoreticalBounds));
+  const theoreticalLabel = `Theoretical: ${formatPercentage(theoretical)}`;
+  const xTicks = ticks(
+    axis.minPercentage,
+    axis.maxPercentage,
+    axisLength / (X_TICK_SPACING_CHARACTERS * characterWidth),
+  );
 
   return (
-    <View accessible role="img" aria-label={description} onLayout={onLayout}>
+    <View accessible role="img" aria-label={description} style={styles.chart} onLayout={onLayout}>
+      <View style={{ height: lineHeight + DASH_LENGTH }}>
+        <ChartLabel
+          preset="axisStrong"
+          color="primary"
+          style={[styles.xLabel, getLabelBounds(theoreticalPercentage, theoreticalLabel)]}
+        >
+          {theoreticalLabel}
+        </ChartLabel>
+      </View>
       <View style={{ height: plotHeight }}>
         <View style={[styles.middleBand, getRangeBounds(sample.middleRange)]} />
         {[0, maxRepeatCount].map(repeatCount => (
@@ -107,6 +115,11 @@ export function ProportionHistogram({
             <View style={styles.gridLine} />
           </View>
         ))}
+        <View style={[styles.theoreticalLine, { left: getX(theoreticalPercentage) - 1 }]}>
+          {range(0, plotHeight, 2 * DASH_LENGTH).map(top => (
+            <View key={top} style={styles.dash} />
+          ))}
+        </View>
         {bins.map(bin => (
           <Bar
             key={bin.minCount}
@@ -114,28 +127,19 @@ export function ProportionHistogram({
             height={Math.max(bin.repeatCount * pointsPerRepeat, MIN_BAR_SIZE)}
           />
         ))}
-        <View style={[styles.theoreticalLine, { left: getX(theoreticalPercentage) - 1 }]}>
-          {range(0, plotHeight, 2 * DASH_LENGTH).map(top => (
-            <View key={top} style={styles.dash} />
-          ))}
-        </View>
       </View>
       <View style={[styles.xAxis, { height: lineHeight }]}>
-        {xTicks.map(({ label, bounds }) => (
-          <ChartLabel key={label} style={[styles.xLabel, bounds]}>
-            {label}
+        {xTicks.map(percentage => (
+          <ChartLabel
+            key={percentage}
+            style={[styles.xLabel, getLabelBounds(percentage, `${percentage}%`)]}
+          >
+            {`${percentage}%`}
           </ChartLabel>
         ))}
-        <ChartLabel preset="axisStrong" color="primary" style={[styles.xLabel, theoreticalBounds]}>
-          {theoreticalLabel}
-        </ChartLabel>
       </View>
     </View>
   );
-}
-
-function areOverlapping(first: HorizontalBounds, second: HorizontalBounds): boolean {
-  return first.left < second.left + second.width && second.left < first.left + first.width;
 }
 
 function Bar({ bounds, height }: { bounds: HorizontalBounds; height: number }): ReactElement {
@@ -150,6 +154,7 @@ function Bar({ bounds, height }: { bounds: HorizontalBounds; height: number }): 
 }
 
 const useStyles = createThemedStyles(colors => ({
+  chart: { marginVertical: -SPACING.xs },
   middleBand: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.observedSoft },
   yTick: {
     position: 'absolute',

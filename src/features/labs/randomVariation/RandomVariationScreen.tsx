@@ -12,11 +12,11 @@ import { Button } from '../../../ui/controls/Button';
 import { StatusMessage } from '../../../ui/feedback/StatusMessage';
 import { announceMessage } from '../../../ui/feedback/useAnnouncement';
 import { Screen } from '../../../ui/layout/Screen';
+import { AppText } from '../../../ui/text/AppText';
 import { ScreenHeadline } from '../../../ui/text/ScreenHeadline';
 import { IndependenceNote } from '../roulette/IndependenceNote';
 import { JobStatus } from '../run/JobStatus';
 import { useJobRunner } from '../run/useJobRunner';
-import { HistogramLegend } from './HistogramLegend';
 import { SampleHistograms } from './SampleHistograms';
 import { describeMiddleRanges, getVariationHeadline } from './variationWording';
 
@@ -58,7 +58,9 @@ export function RandomVariationScreen({ route }: ScreenProps<'RandomVariation'>)
       {samples !== null && (
         <>
           <SampleHistograms samples={samples} theoretical={theoretical} />
-          <HistogramLegend eventLabel={experiment.eventLabel} theoretical={theoretical} />
+          <AppText preset="caption" color="textMuted">
+            {`Across: how often “${experiment.eventLabel}” occurred in a sample. Up: the number of samples. Shaded: the middle 95%.`}
+          </AppText>
         </>
       )}
       {samples === null && hasStopped && (

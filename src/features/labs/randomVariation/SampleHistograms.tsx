@@ -13,7 +13,7 @@ import { formatProportionRange } from './variationWording';
 
 const PHONE_PLOT_HEIGHT = 68;
 /** The share of the window's height that each plot takes on a tablet. */
-const PLOT_HEIGHT_SHARE = { stacked: 0.12, sideBySide: 0.36 };
+const PLOT_HEIGHT_SHARE = { stacked: 0.12, sideBySide: 0.4 };
 
 interface SampleHistogramsProps {
   samples: readonly RepeatedSample[];

@@ -6,7 +6,7 @@ import type { CountRange } from '../../../probability/usualRange';
 
 /** Below this, nine in ten samples of 10 trials are identical and seem not to vary. */
 const RARE_PROBABILITY = new Fraction(1, 100);
-const METHOD_TEXT = `The same experiment, repeated ${REPEAT_COUNT} times at each sample size.`;
+const METHOD_TEXT = `The same experiment, repeated ${REPEAT_COUNT} times at each size.`;
 
 interface VariationHeadline {
   title: string;

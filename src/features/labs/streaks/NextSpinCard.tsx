@@ -78,7 +78,7 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.xs,
   },
   axis: { alignItems: 'center', marginTop: -SPACING.xs },
   track: { flexDirection: 'row', borderRadius: 6, backgroundColor: colors.surfaceMuted },

@@ -21,7 +21,7 @@ export function StreakSetupScreen({ navigation, route }: ScreenProps<'StreakLab'
 
   return (
     <Screen
-      layout="wide"
+      layout="presentation"
       footer={
         <>
           <JobStatus runActor={runActor} labType="roulette" />
@@ -35,8 +35,8 @@ export function StreakSetupScreen({ navigation, route }: ScreenProps<'StreakLab'
       }
     >
       <ScreenHeadline
-        title="How long can a streak get?"
-        subtitle="Pick an event and see how many times in a row it occurs."
+        title="Chance comes in clusters"
+        subtitle="See how many times in a row an event occurs."
       />
       <TwoPane
         start={
