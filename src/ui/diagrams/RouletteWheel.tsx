@@ -6,6 +6,7 @@ import { getSectorPath } from '../illustrations/shapeGeometry';
 import { DURATIONS_MS, useAnimatedNumber } from '../motion/useAnimatedNumber';
 import { OBJECT_COLORS, useColors } from '../theme/colors';
 import { FONTS } from '../theme/typography';
+import { AccessibleImage } from './AccessibleImage';
 import { type PocketColors, usePocketColors } from './usePocketColors';
 
 const VIEW_BOX = '-100 -100 200 200';
@@ -51,10 +52,8 @@ export function RouletteWheel({
   const latestIndex = pockets.findIndex(pocket => pocket.number === latestPocket);
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={description}
+    <AccessibleImage
+      description={description}
       style={[styles.wheel, { width: size, height: size }]}
     >
       <Svg width={size} height={size} viewBox={VIEW_BOX}>
@@ -76,7 +75,7 @@ export function RouletteWheel({
       <View style={[StyleSheet.absoluteFill, styles.center, { padding: size * 0.22 }]}>
         {children}
       </View>
-    </View>
+    </AccessibleImage>
   );
 }
 

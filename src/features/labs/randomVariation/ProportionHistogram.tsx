@@ -7,6 +7,7 @@ import { formatPercentage } from '../../../format/formatNumber';
 import { convertToNumber, type Ratio } from '../../../probability/ratio';
 import type { CountRange } from '../../../probability/usualRange';
 import { ChartLabel, useChartLabelMetrics } from '../../../ui/charts/ChartLabel';
+import { AccessibleImage } from '../../../ui/diagrams/AccessibleImage';
 import { useMeasuredWidth } from '../../../ui/layout/useMeasuredWidth';
 import { useAnimatedNumber } from '../../../ui/motion/useAnimatedNumber';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
@@ -89,7 +90,7 @@ export function ProportionHistogram({
   );
 
   return (
-    <View accessible role="img" aria-label={description} style={styles.chart} onLayout={onLayout}>
+    <AccessibleImage description={description} style={styles.chart} onLayout={onLayout}>
       <View style={{ height: lineHeight + DASH_LENGTH }}>
         <ChartLabel
           preset="axisStrong"
@@ -138,7 +139,7 @@ export function ProportionHistogram({
           </ChartLabel>
         ))}
       </View>
-    </View>
+    </AccessibleImage>
   );
 }
 

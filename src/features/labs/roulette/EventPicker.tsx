@@ -4,6 +4,7 @@ import { ChipGroup } from '../../../ui/controls/ChipGroup';
 import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
 import { announceMessage } from '../../../ui/feedback/useAnnouncement';
 import { Card } from '../../../ui/layout/Card';
+import { useWindowClass } from '../../../ui/layout/useWindowClass';
 import { AppText } from '../../../ui/text/AppText';
 import { CustomPocketsField } from './CustomPocketsField';
 import { describeEvent } from './describeEvent';
@@ -24,6 +25,7 @@ interface EventPickerProps {
 export function EventPicker({ params, onChange }: EventPickerProps): ReactElement {
   // Each kind keeps its last event, so that a look at another kind loses no custom pockets.
   const [paramsByKind, setParamsByKind] = useState<Partial<Record<EventKind, RouletteParams>>>({});
+  const { isTablet, hasLargeText } = useWindowClass();
   const kind = KIND_BY_EVENT[params.event];
 
   function changeEvent(nextParams: RouletteParams): void {
@@ -52,6 +54,7 @@ export function EventPicker({ params, onChange }: EventPickerProps): ReactElemen
         options={EVENT_KIND_OPTIONS}
         selectedValue={kind}
         onSelect={selectKind}
+        columnCount={isTablet && !hasLargeText ? 4 : undefined}
       />
       <EventChoice params={params} onChange={changeEvent} />
     </Card>

@@ -4,6 +4,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { getPocketColor, POCKETS } from '../../../experiments/labs/rouletteWheel';
 import { FrequencyBar } from '../../../ui/charts/FrequencyBar';
 import type { FrequencyBars } from '../../../ui/charts/FrequencyBars';
+import { AccessibleImage } from '../../../ui/diagrams/AccessibleImage';
 import { usePocketColors } from '../../../ui/diagrams/usePocketColors';
 import { useMeasuredWidth } from '../../../ui/layout/useMeasuredWidth';
 import { AppText } from '../../../ui/text/AppText';
@@ -57,13 +58,13 @@ export function PocketFrequencyChart({
   }
 
   return (
-    <View accessible role="img" aria-label={description} style={styles.chart} onLayout={onLayout}>
+    <AccessibleImage description={description} style={styles.chart} onLayout={onLayout}>
       {range(0, POCKETS.length, rowCount).map(firstPocket => (
         <View key={firstPocket} style={styles.column}>
           {POCKETS.slice(firstPocket, firstPocket + rowCount).map(renderRow)}
         </View>
       ))}
-    </View>
+    </AccessibleImage>
   );
 }
 

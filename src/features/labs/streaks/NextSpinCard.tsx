@@ -5,6 +5,7 @@ import { formatObservedProportion } from '../../../experiments/streakWording';
 import { ChartLabel } from '../../../ui/charts/ChartLabel';
 import { FrequencyBar } from '../../../ui/charts/FrequencyBar';
 import { LegendItem } from '../../../ui/charts/LegendItem';
+import { AccessibleImage } from '../../../ui/diagrams/AccessibleImage';
 import { Card } from '../../../ui/layout/Card';
 import { AppText } from '../../../ui/text/AppText';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
@@ -36,13 +37,7 @@ export function NextSpinCard({ run }: { run: StreakRun }): ReactElement {
     <Card title="Does a run change the next spin?">
       <AppText>{`No. Whatever came before, the chance is ${probabilityText}.`}</AppText>
       {rows.map(({ label, proportion, valueText }) => (
-        <View
-          key={label}
-          accessible
-          role="img"
-          aria-label={`${label}: ${valueText}`}
-          style={styles.row}
-        >
+        <AccessibleImage key={label} description={`${label}: ${valueText}`} style={styles.row}>
           <View style={styles.labels}>
             <AppText preset="label">{label}</AppText>
             <AppText preset="caption" color="textMuted">
@@ -57,7 +52,7 @@ export function NextSpinCard({ run }: { run: StreakRun }): ReactElement {
               color="observed"
             />
           </View>
-        </View>
+        </AccessibleImage>
       ))}
       <View aria-hidden style={[styles.labels, styles.axis]}>
         <ChartLabel>0%</ChartLabel>

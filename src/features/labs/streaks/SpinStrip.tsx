@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { getPocketColor } from '../../../experiments/labs/rouletteWheel';
+import { AccessibleImage } from '../../../ui/diagrams/AccessibleImage';
 import { usePocketColors } from '../../../ui/diagrams/usePocketColors';
 import { useMeasuredWidth } from '../../../ui/layout/useMeasuredWidth';
 import { AppText } from '../../../ui/text/AppText';
@@ -39,7 +40,7 @@ export function SpinStrip({
   const cellSize = width / columnCount;
 
   return (
-    <View accessible role="img" aria-label={description} style={styles.strip} onLayout={onLayout}>
+    <AccessibleImage description={description} style={styles.strip} onLayout={onLayout}>
       <View style={{ height: rowCount * cellSize }}>
         {splitIntoRows(longestRunRange, spins.length, columnCount).map(segment => (
           <View
@@ -76,7 +77,7 @@ export function SpinStrip({
         <LegendItem label="Miss" markStyle={styles.failureSwatch} />
         <LegendItem label="Longest run" markStyle={[styles.outline, styles.outlineSwatch]} />
       </View>
-    </View>
+    </AccessibleImage>
   );
 }
 
