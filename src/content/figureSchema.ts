@@ -2,11 +2,14 @@ import * as v from 'valibot';
 import { textSchema } from './fieldSchemas';
 
 export const illustrationNameSchema = v.picklist([
+  'balanceBeam',
   'balls',
   'barChart',
   'calculator',
   'cards',
   'coins',
+  'conditionDots',
+  'convergence',
   'die',
   'dotPlot',
   'glossary',

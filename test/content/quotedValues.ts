@@ -1,6 +1,6 @@
 import { pairs, range, sum } from 'd3-array';
 import { countPermutations } from '../../src/probability/combinatorics';
-import { calculateLongestRunTail } from '../../src/probability/longestRun';
+import { approximateLongestRun, calculateLongestRunTail } from '../../src/probability/longestRun';
 import { roundValue } from './arithmetic';
 import {
   chooseItems,
@@ -9,8 +9,8 @@ import {
   createBinomialSpace,
   createTreeSpace,
   flipCoins,
-  getMean,
   getProbability,
+  getStandardDeviation,
   TWO_DICE,
 } from './sampleSpace';
 
@@ -62,6 +62,12 @@ export const BAR_VALUES: Record<string, number[]> = {
       getProbability(createBinomialSpace(birthCount, 1, 2), count => count / birthCount > 0.6),
     )
     .map(roundToPercent),
+  'large-numbers/square-root': [25, 100, 400, 2500].map(
+    flipCount => getStandardDeviation(createBinomialSpace(flipCount, 1, 2)) / flipCount,
+  ),
+  'random-variation/longest-streak': [32, 64, 128, 256, 512].map(flipCount =>
+    Number(approximateLongestRun(1 / 2, flipCount)),
+  ),
   'random-variation/streaks': range(4, 9).map(getEitherSideRunProbability).map(roundToPercent),
   'random-variation/variation': pairs([0, 40, 47, 54, 61, 101])
     .map(([start, end]) => getProbability(HEADS_IN_100, count => count >= start && count < end))
@@ -76,10 +82,8 @@ export const QUOTED_VALUES: Record<string, number[]> = {
   ],
   'expected-value/long-run-average': [sum(MATCH_COUNTS, (count, goalCount) => count * goalCount)],
   'large-numbers/counts-drift': [100, 1000, 10_000].flatMap(flipCount => {
-    const meanDistance = getMean(createBinomialSpace(flipCount, 1, 2), count =>
-      Math.abs(count - flipCount / 2),
-    );
-    return [Math.round(meanDistance), roundValue(meanDistance / flipCount, 3)];
+    const deviation = getStandardDeviation(createBinomialSpace(flipCount, 1, 2));
+    return [Math.round(deviation), roundValue(deviation / flipCount, 3)];
   }),
   'random-variation/variation': [
     roundToPercent(getProbability(HEADS_IN_100, count => count === 50)),
