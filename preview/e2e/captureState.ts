@@ -48,6 +48,8 @@ export async function captureState(page: Page, stateName: string) {
     });
   }
 
+  // A render during the switch of themes would make react-native-web miss the change event.
+  await waitForLayout(page);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await writeScreenshot(colorScheme);
