@@ -1,5 +1,6 @@
 import { type Page, expect } from '@playwright/test';
 import { captureState } from '../captureState';
+import { failCommits } from '../databaseActions';
 import { openHomeTile, pressButton, selectOption, test } from '../previewTest';
 import { runSpins } from '../streakActions';
 
@@ -46,4 +47,11 @@ test('saved streak result', async ({ page }) => {
   await pressButton(page, /^Red/);
   await expect(page.getByRole('group', { name: /^Longest run/ })).toBeVisible();
   await captureState(page, 'streak-result-saved');
+});
+
+test('streak result that failed to save', async ({ page }) => {
+  await failCommits(page);
+  await pressButton(page, 'Run 1,000 spins');
+  await page.getByRole('button', { name: 'Save', exact: true }).waitFor();
+  await captureState(page, 'streak-result-save-failed');
 });

@@ -16,7 +16,7 @@ import { describeEvent } from '../roulette/describeEvent';
 export function NextSpinCard({ run }: { run: StreakRun }): ReactElement {
   const styles = useStyles();
   const { params, theoreticalP } = run.config;
-  const { probabilityText } = describeEvent(params);
+  const { percentage, probabilityText } = describeEvent(params);
   const rows = [
     { label: 'All spins', successCount: run.successes, trialCount: run.sampleSize },
     ...run.streak.nextSpinCounts.map((counts, index) => ({
@@ -56,9 +56,9 @@ export function NextSpinCard({ run }: { run: StreakRun }): ReactElement {
       ))}
       <View aria-hidden style={[styles.labels, styles.axis]}>
         <ChartLabel>0%</ChartLabel>
-        <LegendItem label="Theoretical" color="primary" swatch="verticalMark" />
         <ChartLabel>{`${maxPercentage}%`}</ChartLabel>
       </View>
+      <LegendItem label={`Theoretical: ${percentage}`} color="primary" swatch="verticalMark" />
       <AppText preset="caption" color="textMuted">
         Each bar is how often the event occurred. With fewer spins, it tends to stray further from
         theory.
@@ -75,6 +75,6 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'space-between',
     columnGap: SPACING.xs,
   },
-  axis: { alignItems: 'center', marginTop: -SPACING.xs },
+  axis: { marginTop: -SPACING.sm },
   track: { flexDirection: 'row', borderRadius: 6, backgroundColor: colors.surfaceMuted },
 }));
