@@ -126,5 +126,3 @@ export const figureSchema = v.variant('kind', [
     ),
   }),
 ]);
-
-export type Figure = v.InferOutput<typeof figureSchema>;
