@@ -40,12 +40,6 @@ export function PocketFrequencyChart({
             {pocket}
           </AppText>
         </View>
-        <FrequencyBar
-          value={value}
-          markValue={markValue}
-          maxValue={maxValue}
-          color={isHighlighted ? 'observed' : 'observedMuted'}
-        />
         <AppText
           preset={isHighlighted ? 'axisStrong' : 'axis'}
           color={isHighlighted ? 'text' : 'textMuted'}
@@ -53,6 +47,12 @@ export function PocketFrequencyChart({
         >
           {valueLabel}
         </AppText>
+        <FrequencyBar
+          value={value}
+          markValue={markValue}
+          maxValue={maxValue}
+          color={isHighlighted ? 'observed' : 'observedMuted'}
+        />
       </View>
     );
   }
