@@ -45,7 +45,8 @@ const AXES: ChartAxes = {
   yTicks: [0, 0.25, 0.5, 0.75, 1].map(value => ({ value, label: `${value * 100}%` })),
 };
 
-const HALF_LINE: ReferenceLine = { value: 0.5, label: 'Half', color: 'primary', pattern: 'dashed' };
+/** The 50% tick names this line; a label of its own would lie under the twenty others. */
+const HALF_LINE: ReferenceLine = { value: 0.5, label: '', color: 'primary', pattern: 'dashed' };
 
 function simulatePeople(generateRandomNumber: RandomNumberGenerator): Checkpoint[][] {
   const coin = createBinaryExperiment({ probability: '1/2' });
