@@ -38,13 +38,9 @@ export function getBallAppearance(color: BallColorName): {
   return { color: color === 'yellow' ? 'amber' : color, letter: color[0].toUpperCase() };
 }
 
-export function getRankSymbol(rank: NamedCard['rank']): string {
-  return RANK_SYMBOLS[rank];
-}
-
 /** The props of PlayingCard. */
 export function getCardAppearance({ suit, rank }: NamedCard): { suit: SuitName; rank: string } {
-  return { suit: `${suit}s`, rank: getRankSymbol(rank) };
+  return { suit: `${suit}s`, rank: RANK_SYMBOLS[rank] };
 }
 
 /** "A" for the first sector of a spinner. Digits would be mistaken for its weights. */

@@ -55,7 +55,7 @@ export function BalanceBeamVisual(): ReactElement {
       summary={
         mean.d === 1n
           ? `This time the beam balances on a whole number: ${meanText}.`
-          : `No match can have ${meanText} goals, yet the beam balances there.`
+          : `It balances ${positionText}, an impossible score.`
       }
     >
       <BalanceBeam
