@@ -17,6 +17,7 @@ test('answers a fraction typed key by key, through its invalid prefix', async ({
   await selectOption(page, 'At least one');
   await enterText(page, 'Number of tries (n)', '150');
   await enterText(page, 'Chance each try (p)', '');
+  await page.getByText('Enter a probability').waitFor();
 
   await page.keyboard.type('1/216');
 

@@ -112,7 +112,7 @@ describe('two events', () => {
 
     await selectOption('A given B: 55.56%');
 
-    expect(screen.getByText('= 15/27')).toBeOnTheScreen();
+    expect(screen.getByText('15/27')).toBeOnTheScreen();
   });
 
   test('explains a condition of probability 0', async () => {

@@ -8,7 +8,7 @@ function ExactValue({ fractionText }: { fractionText: string }): ReactElement {
   const [numerator, denominator = ''] = fractionText.split('/');
   const preset = useAnswerPreset(denominator);
   return denominator === '' ? (
-    <Statistic label={numerator === '0' ? 'Impossible' : 'Certain'} text={numerator} isMainAnswer />
+    <Statistic label="In words" text={numerator === '0' ? 'Impossible' : 'Certain'} />
   ) : (
     <StackedFraction numerator={numerator} denominator={denominator} preset={preset} />
   );

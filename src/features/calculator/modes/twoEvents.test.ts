@@ -39,7 +39,8 @@ test('shows a conditional as counts before the reduced form', () => {
 
 test('derives P(B) before it reverses a conditional', () => {
   expect(solveConditionals('1%', '90%', '5%').result.answers.aGivenB.workingLines).toEqual([
-    'P(B) = 0.01 × 0.9 + 0.99 × 0.05',
+    'P(B) = sum of paths to B',
+    '= 0.01×0.9 + 0.99×0.05',
     '= 0.0585',
     'P(A|B) = P(A∩B) ÷ P(B)',
     '= 0.009 ÷ 0.0585',
@@ -56,6 +57,13 @@ test.each([
     independence: { title: independence },
     exclusivity: { title: exclusivity },
   });
+});
+
+test.each([
+  ['0.05', 'P(A and B) is 5%, but P(A) × P(B) is 2%.'],
+  ['0.0200001', 'P(A and B) is 0.0200001, but P(A) × P(B) is 0.02.'],
+])('shows visibly different values for the dependent intersection %s', (both, reason) => {
+  expect(solveIntersection('0.1', '0.2', both).result.independence.reason).toBe(reason);
 });
 
 test('has no answer for a condition of probability 0', () => {

@@ -1,3 +1,4 @@
+import { formatPercentage } from '../../../format/formatNumber';
 import type { Regions, TwoEvents } from '../../../probability/twoEvents';
 import { createProbabilityAnswer, type ProbabilityAnswer } from './calculation';
 import type { TwoEventsQuestion, TwoEventsWorking } from './twoEventsWorking';
@@ -31,16 +32,18 @@ function describeIndependence(
   { a, b, both, isIndependent }: TwoEvents,
   notation: Notation,
 ): Verdict {
-  const bothText = formatOperand(both, notation);
-  return isIndependent
-    ? {
-        title: 'Independent',
-        reason: `P(A and B) equals P(A) × P(B): each is ${bothText}.`,
-      }
-    : {
-        title: 'Not independent',
-        reason: `P(A and B) is ${bothText}, but P(A) × P(B) is ${formatOperand(a.mul(b), notation)}.`,
-      };
+  if (isIndependent) {
+    const reason = `P(A and B) equals P(A) × P(B): each is ${formatOperand(both, notation)}.`;
+    return { title: 'Independent', reason };
+  }
+  const product = a.mul(b);
+  // Percentages are easier to compare, but must not hide the difference.
+  const mayRoundIdentically = both.sub(product).abs().lt(1, 10_000);
+  const [bothText, productText] = [both, product].map(value =>
+    mayRoundIdentically ? formatOperand(value, notation) : formatPercentage(value),
+  );
+  const reason = `P(A and B) is ${bothText}, but P(A) × P(B) is ${productText}.`;
+  return { title: 'Not independent', reason };
 }
 
 function describeExclusivity({ isMutuallyExclusive }: TwoEvents): Verdict {

@@ -59,9 +59,10 @@ export function writeConditionalsWorking(
   notation: Notation,
 ): TwoEventsWorking {
   const formatProduct = (first: Fraction, second: Fraction): string =>
-    `${formatOperand(first, notation)} × ${formatOperand(second, notation)}`;
+    `${formatOperand(first, notation)}×${formatOperand(second, notation)}`;
   const totalProbabilityLines = [
-    `P(B) = ${formatProduct(events.a, bGivenA)} + ${formatProduct(events.a.neg().add(1), bGivenNotA)}`,
+    'P(B) = sum of paths to B',
+    `= ${formatProduct(events.a, bGivenA)} + ${formatProduct(events.a.neg().add(1), bGivenNotA)}`,
     `= ${formatOperand(events.b, notation)}`,
   ];
   const { union, neither, aGivenB } = writeIntersectionWorking(events, notation);

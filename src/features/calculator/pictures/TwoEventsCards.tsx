@@ -29,7 +29,7 @@ export function TwoEventsCards({ result, question }: TwoEventsCardsProps): React
       >
         <VennDiagram {...createVennProps(result, question)} />
       </PictureCard>
-      <PictureCard title="Two-way table" caption="The same four parts, with their totals.">
+      <PictureCard title="Two-way table" caption="The answer comes from the shaded cells.">
         <DataTable {...createTableProps(result, question)} />
       </PictureCard>
       <PictureCard

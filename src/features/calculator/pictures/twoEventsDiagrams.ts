@@ -14,6 +14,11 @@ import { formatDiagramLabel } from './formatDiagramLabel';
 
 type Region = keyof Regions<unknown>;
 
+interface TableCell {
+  rowIndex: number;
+  columnIndex: number;
+}
+
 const ALL_REGIONS: readonly Region[] = ['both', 'onlyA', 'onlyB', 'neither'];
 
 /** The regions in the numerator of each answer. */
@@ -32,11 +37,17 @@ const VENN_REGIONS: Regions<VennRegion> = {
   neither: 'neither',
 };
 
-const TABLE_CELLS: Regions<{ rowIndex: number; columnIndex: number }> = {
+const TABLE_CELLS: Regions<TableCell> = {
   both: { rowIndex: 0, columnIndex: 1 },
   onlyA: { rowIndex: 0, columnIndex: 2 },
   onlyB: { rowIndex: 1, columnIndex: 1 },
   neither: { rowIndex: 1, columnIndex: 2 },
+};
+
+/** The total in the denominator of each conditional answer. */
+const CONDITION_CELLS: Partial<Record<TwoEventsQuestion, TableCell>> = {
+  aGivenB: { rowIndex: 2, columnIndex: 1 },
+  bGivenA: { rowIndex: 0, columnIndex: 3 },
 };
 
 /** The size of the regions together: a count if the learner entered counts, else a probability. */
@@ -82,7 +93,9 @@ export function createTableProps(
       createRow('Not A', ['onlyB'], ['neither']),
       createRow('Total', ['both', 'onlyB'], ['onlyA', 'neither']),
     ],
-    highlightedCells: EVENT_REGIONS[question].map(region => TABLE_CELLS[region]),
+    highlightedCells: EVENT_REGIONS[question]
+      .map(region => TABLE_CELLS[region])
+      .concat(CONDITION_CELLS[question] ?? []),
   };
 }
 
