@@ -9,3 +9,7 @@ test('uses the minimum indent if an aligned step would wrap', () => {
     '  = 0.1234567 × 0.7654321',
   );
 });
+
+test('uses the minimum indent if the first line has no equals sign', () => {
+  expect(indentWorking(['P(k)', '= 1'])).toEqual(['P(k)', '  = 1']);
+});

@@ -9,7 +9,7 @@ function indentSteps(lines: readonly string[], indent: number): string[] {
 
 /** Aligns each step under the formula's equals sign, unless that would make a step wrap. */
 export function indentWorking(lines: readonly string[]): string[] {
-  const [formula, ...steps] = indentSteps(lines, lines[0].indexOf('='));
+  const [formula, ...steps] = indentSteps(lines, Math.max(lines[0].indexOf('='), MIN_INDENT));
   const canAlign = steps.every(step => step.startsWith(' ') && step.length <= SHORT_LINE_LENGTH);
   return canAlign ? [formula, ...steps] : indentSteps(lines, MIN_INDENT);
 }

@@ -25,7 +25,8 @@ test.each([
 
 test('writes the sum and its rounded value in the working', () => {
   expect(solveBinomial(TEXTBOOK_INPUT).result.answer.workingLines).toEqual([
-    'P(k) = C(n,k) p^k (1−p)^(n−k)',
+    'P(k)',
+    '= C(n,k) × p^k × (1−p)^(n−k)',
     '= C(20,k) × 0.41^k × 0.59^(20−k)',
     'P(X ≤ 12)',
     '= P(0) + … + P(12)',
@@ -35,6 +36,12 @@ test('writes the sum and its rounded value in the working', () => {
 
 test('adds short fractions over one denominator in the working', () => {
   expect(solveBinomial(TEN_FLIPS).result.answer.workingLines).toContain('= (45 + 10 + 1)/1024');
+});
+
+test('lists no numerators for a certain success', () => {
+  const { answer } = solveBinomial({ ...TEN_FLIPS, probability: '6/6' }).result;
+
+  expect(answer.workingLines.slice(-2)).toEqual(['= P(8) + P(9) + P(10)', '= 1']);
 });
 
 test('substitutes the success count when the range has one term', () => {

@@ -45,16 +45,20 @@ function formatNumeratorSum({ trialCount, probability, event }: BinomialProblem)
 /** `eventProbability` is unreduced, so its denominator is that of every term. */
 export function writeBinomialWorking(problem: BinomialProblem, eventProbability: Ratio): string[] {
   const { trialCount, event, notation } = problem;
-  const formula = 'P(k) = C(n,k) p^k (1−p)^(n−k)';
+  const formulaLines = ['P(k)', '= C(n,k) × p^k × (1−p)^(n−k)'];
   const lastStep = formatProbabilityStep(eventProbability, notation);
   if (event.minCount === event.maxCount) {
     const term = formatTerm(problem, `${event.minCount}`, `${trialCount - event.minCount}`);
-    return [formula, `= ${term}`, lastStep];
+    return [...formulaLines, `= ${term}`, lastStep];
   }
-  const listsNumerators = notation === 'fraction' && eventProbability.d <= MAX_LISTED_DENOMINATOR;
+  // The denominator is 1 for p = 0 and p = 1, where it does not limit the number of terms.
+  const listsNumerators =
+    notation === 'fraction' &&
+    eventProbability.d > 1n &&
+    eventProbability.d <= MAX_LISTED_DENOMINATOR;
   const termNames = range(event.minCount, event.maxCount + 1).map(count => `P(${count})`);
   return listWorkingLines(
-    formula,
+    ...formulaLines,
     `= ${formatTerm(problem, 'k', `(${trialCount}−k)`)}`,
     `P(${event.symbol})`,
     `= ${formatSum(termNames)}`,
@@ -70,5 +74,5 @@ export function writeMomentWorking({
 }: BinomialProblem): string[] {
   const product = `${trialCount} × ${formatOperand(probability, notation)}`;
   const failureText = formatOperand(probability.neg().add(1), notation);
-  return [`μ = n × p = ${product}`, 'σ = √(n × p × (1−p))', `= √(${product} × ${failureText})`];
+  return ['μ = n × p', `= ${product}`, 'σ = √(n × p × (1−p))', `= √(${product} × ${failureText})`];
 }

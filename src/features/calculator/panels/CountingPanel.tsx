@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
 import { AnswerCard } from '../AnswerCard';
-import { type CountingInput, solveCounting } from '../modes/counting';
+import { type CountingInput, type CountingResult, solveCounting } from '../modes/counting';
 import { FieldGrid, FieldHint, NumberField } from '../NumberField';
 import { PanelLayout, type PanelProps } from '../PanelLayout';
 import { ChoicesCard } from '../pictures/ChoicesCard';
@@ -16,6 +16,22 @@ const OPERATION_HINTS = {
   combinations: 'Order does not matter, as in picking a team.',
   permutations: 'Order matters, as in the places of a race.',
 };
+
+function CountAnswerCard({ result }: { result: CountingResult }): ReactElement {
+  const { title, countText, scientificText, workingLines } = result;
+  const isLong = scientificText !== null;
+  // Grouping with spaces lets a long count wrap between groups.
+  const digitText = isLong ? countText.replace(/,/g, ' ') : countText;
+  return (
+    <AnswerCard
+      title={title}
+      summary={isLong ? `about ${scientificText}` : countText}
+      workingLines={workingLines}
+    >
+      <Statistic label="Exactly" text={digitText} isMainAnswer />
+    </AnswerCard>
+  );
+}
 
 export function CountingPanel({ input, onChange }: PanelProps<CountingInput>): ReactElement {
   const { messages, result } = solveCounting(input);
@@ -48,19 +64,7 @@ export function CountingPanel({ input, onChange }: PanelProps<CountingInput>): R
           <FieldHint text={OPERATION_HINTS[input.operation]} />
         </>
       }
-      answer={
-        result && (
-          <AnswerCard
-            title={result.title}
-            summary={
-              result.scientificText === null ? result.countText : `about ${result.scientificText}`
-            }
-            workingLines={result.workingLines}
-          >
-            <Statistic label="Exactly" text={result.countText} isMainAnswer />
-          </AnswerCard>
-        )
-      }
+      answer={result && <CountAnswerCard result={result} />}
       pictures={
         result && <ChoicesCard result={result} isOrdered={input.operation === 'permutations'} />
       }
