@@ -1,4 +1,4 @@
-export type ParseErrorCode = 'required' | 'invalidFormat' | 'outOfRange' | 'ambiguous';
+type ParseErrorCode = 'required' | 'invalidFormat' | 'outOfRange' | 'ambiguous';
 
 /** `message` is the text that users see beside the field; it is undefined for valid input. */
 export type ParseResult<Value> =

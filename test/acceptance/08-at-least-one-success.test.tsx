@@ -9,6 +9,6 @@ test('check 8: at least one success with p = 0.5 and n = 3 is 0.875 (87.5%)', as
   await enterText('Chance each try (p)', '0.5');
   await enterText('Number of tries (n)', '3');
 
-  expect(screen.getByText('0.875')).toBeOnTheScreen();
-  expect(screen.getByText('87.5%')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Decimal: 0.875')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Percentage: 87.5%')).toBeOnTheScreen();
 });

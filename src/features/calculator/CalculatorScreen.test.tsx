@@ -17,26 +17,26 @@ async function openMode(modeLabel) {
 }
 
 describe.each([
-  ['Basic', 'Favourable', '13', '23.08%', '25%'],
-  ['A and B', 'Chance of B', '10%', '16.67%', '5%'],
-  ['Not A', 'Chance of A', '0,13', '70%', '87%'],
-  ['At least one', 'Number of tries (n)', '2', '51.77%', '30.56%'],
-  ['Two events', 'Neither A nor B', '68', '0.64', '0.32'],
-  ['Binomial', 'Successes', '8', '17.19%', '5.47%'],
-  ['Expected value', 'Value 3', '-10', '1.1136', '4.9244'],
-  ['Counting', 'Items picked (r)', '2', '2,598,960', '1,326'],
+  ['Basic', 'Favourable', '13', 'Percentage: 23.08%', 'Percentage: 25%'],
+  ['A and B', 'Chance of B', '10%', 'Percentage: 16.67%', 'Percentage: 5%'],
+  ['Not A', 'Chance of A', '0,13', 'Percentage: 70%', 'Percentage: 87%'],
+  ['At least one', 'Number of tries (n)', '2', 'Percentage: 51.77%', 'Percentage: 30.56%'],
+  ['Two events', 'Neither A nor B', '68', 'Decimal: 0.64', 'Decimal: 0.32'],
+  ['Binomial', 'Successes', '8', 'Percentage: 17.19%', 'Percentage: 5.47%'],
+  ['Expected value', 'Value 3', '-10', 'Mean: 1.4', 'Mean: −2.5'],
+  ['Counting', 'Items picked (r)', '2', 'Exactly: 2,598,960', 'Exactly: 1,326'],
 ])('the mode %s', (modeLabel, fieldLabel, text, initialAnswer, expectedAnswer) => {
   test('answers as the learner types', async () => {
     await openMode(modeLabel);
 
     await enterText(fieldLabel, text);
 
-    expect(screen.getByText(expectedAnswer)).toBeOnTheScreen();
+    expect(screen.getByLabelText(expectedAnswer)).toBeOnTheScreen();
   });
 
   test('removes its answer when the input becomes invalid', async () => {
     await openMode(modeLabel);
-    const answer = screen.getByText(initialAnswer);
+    const answer = screen.getByLabelText(initialAnswer);
 
     await enterText(fieldLabel, 'x');
 

@@ -25,7 +25,7 @@ interface StatisticProps {
 export function Statistic({ label, text, isMainAnswer = false }: StatisticProps): ReactElement {
   const mainPreset = useAnswerPreset(text);
   return (
-    <View accessible style={styles.statistic}>
+    <View accessible role="group" aria-label={`${label}: ${text}`} style={styles.statistic}>
       <AppText preset="caption" color="textMuted">
         {label}
       </AppText>

@@ -35,7 +35,7 @@ export function formatBracketedOperand(value: Fraction, notation: Notation): str
 }
 
 /** Turns a rounded number or a bound into a last step: "≈ 0.5177" or "> 0.9999". */
-export function formatApproximateStep(numberText: string): string {
+function formatApproximateStep(numberText: string): string {
   return /^[<>]/.test(numberText) ? `${numberText[0]} ${numberText.slice(1)}` : `≈ ${numberText}`;
 }
 
