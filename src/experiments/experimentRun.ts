@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { MAX_SAMPLE_SIZE, MIN_SAMPLE_SIZE } from '../format/parseNumber';
 import { countCheckpoints } from './checkpoints';
-import { labSetupSchema } from './labSetup';
+import { labSetupSchema, type LabSetup } from './labSetup';
 import { probabilityTextSchema } from './probabilityText';
 import { streakSchema } from './streakSchema';
 import { createIntegerArraySchema, createIntegerSchema, proportionSchema } from './validation';
@@ -12,6 +12,24 @@ export const sampleSizeSchema = createIntegerSchema(MIN_SAMPLE_SIZE, MAX_SAMPLE_
 const countSchema = createIntegerSchema(0, MAX_SAMPLE_SIZE);
 const countsSchema = createIntegerArraySchema(0, MAX_SAMPLE_SIZE);
 
+const configFieldsSchema = v.object({
+  labType: v.string(),
+  eventLabel: v.string(),
+  theoreticalP: proportionSchema,
+});
+
+type LabConfig = LabSetup & v.InferOutput<typeof configFieldsSchema>;
+
+// Selects the lab's option itself: v.variant and v.intersect took 40% of validating a run on Hermes.
+function isLabConfig(config: unknown): boolean {
+  return (
+    v.is(configFieldsSchema, config) &&
+    labSetupSchema.options.some(
+      option => option.entries.labType.literal === config.labType && v.is(option, config),
+    )
+  );
+}
+
 /**
  * The stored form of a finished run. Its floats position chart points. Displayed digits come from
  * the exact fields: config.params, estimateFraction, successes and sampleSize.
@@ -19,10 +37,7 @@ const countsSchema = createIntegerArraySchema(0, MAX_SAMPLE_SIZE);
 export const experimentRunSchema = v.pipe(
   v.object({
     id: v.pipe(v.string(), v.uuid()),
-    config: v.intersect([
-      labSetupSchema,
-      v.object({ eventLabel: v.string(), theoreticalP: proportionSchema }),
-    ]),
+    config: v.custom<LabConfig>(isLabConfig, 'config is not a valid LabConfig'),
     estimate: v.nullable(proportionSchema),
     estimateFraction: v.nullable(probabilityTextSchema),
     sampleSize: sampleSizeSchema,

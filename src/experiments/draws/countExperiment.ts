@@ -39,7 +39,7 @@ export function createCountExperiment<Item extends { isTarget: boolean }>(
     drawCount,
     withReplacement,
   };
-  const { numerators, denominator } = calculateTargetDistribution(draws);
+  const distribution = calculateTargetDistribution(draws);
   const maxCount = withReplacement
     ? drawCount
     : Math.min(drawCount, Math.max(targets.length, MAX_IMPOSSIBLE_OUTCOME));
@@ -48,7 +48,7 @@ export function createCountExperiment<Item extends { isTarget: boolean }>(
     setupDescription: `${options.itemsDescription} · ${formatDraws(draws)}`,
     outcomes: range(maxCount + 1).map(count => ({
       label: formatCount(count, targetNoun),
-      probability: createRatio(numerators[count], denominator),
+      probability: createRatio(distribution.numerators[count], distribution.denominator),
       isSuccess: matchesComparison(count, event.comparison, event.count),
     })),
     drawCount,
@@ -58,7 +58,8 @@ export function createCountExperiment<Item extends { isTarget: boolean }>(
       const drawnTargetCount = drawnItems.filter(item => item.isTarget).length;
       return options.createTrial(drawnItems, formatCount(drawnTargetCount, targetNoun));
     },
-    describeWorking: () => describeCountWorking({ draws, event, itemNoun, targetNoun }),
+    describeWorking: () =>
+      describeCountWorking({ draws, distribution, event, itemNoun, targetNoun }),
   };
 }
 

@@ -1,4 +1,5 @@
 import { calculateFactorial } from '../../probability/combinatorics';
+import type { CountDistribution } from '../../probability/countDistribution';
 import { createRatio } from '../../probability/ratio';
 import { matchesComparison } from '../comparison';
 import type { WorkingStep } from '../experiment';
@@ -10,11 +11,12 @@ import {
   formatGeneralCountExpression,
   MAX_EXPANDED_DRAW_COUNT,
 } from './countFormula';
-import { calculateTargetDistribution, type TargetDraws } from './draws';
+import type { TargetDraws } from './draws';
 import { describeComplement, describeSum, MAX_LISTED_TERM_COUNT, type Term } from './termWorking';
 
 interface CountProblem {
   draws: TargetDraws;
+  distribution: CountDistribution;
   event: CountEvent;
   itemNoun: Noun;
   targetNoun: Noun;
@@ -34,7 +36,7 @@ export function describeCountWorking(problem: CountProblem): WorkingStep[] {
 
 function describeCalculation(problem: CountProblem): WorkingStep[] {
   const { draws, event } = problem;
-  const terms = listPossibleTerms(draws);
+  const terms = listPossibleTerms(problem);
   const successTerms = terms.filter(({ count }) =>
     matchesComparison(count, event.comparison, event.count),
   );
@@ -57,8 +59,8 @@ function describeCalculation(problem: CountProblem): WorkingStep[] {
     : [...describeTerms(problem, successTerms), describeSum(successTerms)];
 }
 
-function listPossibleTerms(draws: TargetDraws): CountTerm[] {
-  const { numerators, denominator } = calculateTargetDistribution(draws);
+function listPossibleTerms({ draws, distribution }: CountProblem): CountTerm[] {
+  const { numerators, denominator } = distribution;
   // A product of draws counts ordered sequences (6/20), and the distribution unordered ones (3/10).
   const isRescaled = !draws.withReplacement && draws.drawCount <= MAX_EXPANDED_DRAW_COUNT;
   const scale = isRescaled ? calculateFactorial(draws.drawCount) : 1n;

@@ -63,8 +63,9 @@ function createSampler(
   );
   const startIndexes = balls.map((_, groupIndex) => groupIndexes.indexOf(groupIndex));
   const mixedIndex = balls.length;
+  const { floor } = Math;
   return generateRandomNumber => {
-    const groupIndex = groupIndexes[Math.floor(generateRandomNumber() * groupIndexes.length)];
+    const groupIndex = groupIndexes[floor(generateRandomNumber() * groupIndexes.length)];
     const startIndex = startIndexes[groupIndex];
     const endIndex = startIndex + balls[groupIndex].count;
     for (let drawIndex = 1; drawIndex < drawCount; drawIndex++) {
