@@ -15,7 +15,12 @@ async function finishLesson(lesson = getLessons()[2]) {
     candidate => candidate === lesson.steps.at(-1),
     lesson,
   );
-  await selectOption(getCorrectChoice(step));
+  if (isCheck(step)) {
+    await selectOption(getCorrectChoice(step));
+  }
+  while (screen.queryByRole('button', { name: /^Show \w+ line$/ })) {
+    await pressButton(/^Show \w+ line$/);
+  }
   await pressButton('Finish');
   return services;
 }
