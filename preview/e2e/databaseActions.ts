@@ -5,6 +5,8 @@ import { createSeededRandom } from '../../test/createSeededRandom';
 import { createInMemoryDriver, createInMemoryFile } from '../../test/inMemoryDatabase';
 import { executeSql, seedStorage } from '../../test/seedStorage';
 
+const FILE_MODULE_PATH = '/previewDatabaseFile.ts';
+
 /** Replaces the preview's database file, then opens the app. */
 export async function openWithDatabaseFile(page: Page, bytes: Uint8Array) {
   // A blank page of the same origin, so that the app does not run while its file is replaced.
@@ -15,7 +17,7 @@ export async function openWithDatabaseFile(page: Page, bytes: Uint8Array) {
       const { previewDatabaseFile } = await import(modulePath);
       await previewDatabaseFile.write(Uint8Array.from(atob(base64), byte => byte.charCodeAt(0)));
     },
-    { modulePath: '/previewDatabaseFile.ts', base64: Buffer.from(bytes).toString('base64') },
+    { modulePath: FILE_MODULE_PATH, base64: Buffer.from(bytes).toString('base64') },
   );
   await page.goto('/');
 }
@@ -53,4 +55,12 @@ export async function failCommits(page: Page, message = 'disk I/O error') {
     originalPut.evaluate(put => {
       IDBObjectStore.prototype.put = put;
     });
+}
+
+/** IndexedDB answers a read only after every earlier write has ended. */
+export async function waitForCommits(page: Page) {
+  await page.evaluate(async modulePath => {
+    const { previewDatabaseFile } = await import(modulePath);
+    await previewDatabaseFile.read();
+  }, FILE_MODULE_PATH);
 }

@@ -21,7 +21,7 @@ const EXPLANATIONS: Record<FailureCause, { title: string; message: string }> = {
   newerFormat: {
     title: 'This app needs an update',
     message:
-      'Your data was saved by a newer version of Probability Lab. It has been left as it is.',
+      'Your data was saved by a newer version and is unchanged. Update Probability Lab to open it.',
   },
   unknown: {
     title: 'Your saved data did not open',
@@ -64,7 +64,7 @@ export function LoadFailureScreen({
       {failedAction !== 'launch' && (
         <Banner tone="danger" message={FAILED_ACTION_MESSAGES[failedAction]} />
       )}
-      <StatusMessage illustration="glossary" title={title} message={message}>
+      <StatusMessage illustration="databaseAlert" title={title} message={message}>
         <ResetButton onReset={onReset} />
       </StatusMessage>
     </Screen>

@@ -5,6 +5,9 @@ import { createTestServices } from '../createTestServices';
 import { openHomeTile, pressButton, renderApp, restartApp } from '../renderApp';
 import { loadStorageContent, saveSampleRecords, seedStorage } from '../seedStorage';
 
+// Review's list updates on a timer, which would otherwise fire outside act().
+jest.useFakeTimers();
+
 let services: AppServices;
 
 beforeEach(async () => {

@@ -2,7 +2,12 @@ import { expect, type Page } from '@playwright/test';
 
 import { saveSampleRecords } from '../../../test/seedStorage';
 import { createTestRun } from '../../../test/createTestRun';
-import { failCommits, openWithDatabaseFile, openWithRecords } from '../databaseActions';
+import {
+  failCommits,
+  openWithDatabaseFile,
+  openWithRecords,
+  waitForCommits,
+} from '../databaseActions';
 import { openHomeTile, pressButton, test } from '../previewTest';
 
 function getDeleteButtons(page: Page) {
@@ -10,6 +15,7 @@ function getDeleteButtons(page: Page) {
 }
 
 async function reloadReview(page: Page) {
+  await waitForCommits(page);
   await page.reload();
   await openHomeTile(page, 'Review');
 }

@@ -24,7 +24,7 @@ export function ProgressTiles(): ReactElement {
     ({ id }) => progressByLessonId.get(id)?.status === 'completed',
   ).length;
   const attemptedCount = challenges.filter(({ id }) => bestAttempts.has(id)).length;
-  const iconSize = isNarrow ? 36 : 48;
+  const iconSize = isNarrow ? 32 : 48;
 
   return (
     <Grid columnCount={hasLargeText ? 1 : 2}>
@@ -55,10 +55,10 @@ interface ProgressTileProps {
 function ProgressTile({ title, verb, count, total, children }: ProgressTileProps): ReactElement {
   const countText = `${count} of ${total}`;
   return (
-    <View accessible role="group" aria-label={`${title}: ${countText} ${verb}`}>
+    <View accessible role="group" aria-label={`${title}: ${countText} ${verb}`} style={styles.cell}>
       <Card style={styles.tile}>
         {children}
-        <View style={styles.text}>
+        <View>
           <AppText preset="heading">{countText}</AppText>
           <AppText preset="caption" color="textMuted">
             {title}
@@ -70,6 +70,13 @@ function ProgressTile({ title, verb, count, total, children }: ProgressTileProps
 }
 
 const styles = StyleSheet.create({
-  tile: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.md, paddingRight: 0 },
-  text: { flex: 1 },
+  cell: { flexGrow: 1 },
+  tile: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 10,
+    padding: SPACING.md,
+  },
 });

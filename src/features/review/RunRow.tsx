@@ -75,8 +75,8 @@ function describeResult(run: ExperimentRun): { label: string; spokenLabel: strin
   }
   const { estimate, theoretical, observed } = analyzeRun(run);
   if (estimate === null) {
-    const label = formatPercentage(observed);
-    return { label, spokenLabel: `observed ${label}`, tone: 'observed' };
+    const label = `${formatPercentage(observed)} observed`;
+    return { label, spokenLabel: label, tone: 'observed' };
   }
   const errorText = formatPointDifference(estimate, theoretical);
   return {
