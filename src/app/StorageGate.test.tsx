@@ -1,4 +1,5 @@
 import { renderAsync, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { pressSystemBack } from '../../test/pressSystemBack';
 import { openHomeTile, pressButton, renderApp } from '../../test/renderApp';
@@ -8,7 +9,8 @@ import { logger } from '../logging/logger';
 import { App } from './App';
 
 // Review's list updates on a timer, which would otherwise fire outside act().
-jest.useFakeTimers();
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 let services: ReturnType<typeof createFaultyServices>;
 
@@ -126,6 +128,15 @@ describe('a failed write', () => {
     await deleteRunWithFault(failCalls(/^END/, errorMessage));
 
     expect(await screen.findByRole('alert')).toHaveTextContent(expectedText);
+  });
+
+  test('is announced once, although two screens are mounted', async () => {
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await deleteRunWithFault(failCalls(/^END/));
+    await screen.findByRole('alert');
+
+    expect(announce.mock.calls).toEqual([['Run deleted'], ['Your changes could not be saved.']]);
   });
 
   test('keeps its banner on another screen', async () => {

@@ -52,7 +52,12 @@ export function useRunHistory(): readonly ExperimentRun[] | null {
     if (isValidated) {
       return undefined;
     }
-    const intervalId = setInterval(() => setIsValidated(validateRuns(VALIDATION_CHUNK_SIZE)), 0);
+    const intervalId = setInterval(() => {
+      if (validateRuns(VALIDATION_CHUNK_SIZE)) {
+        clearInterval(intervalId);
+        setIsValidated(true);
+      }
+    }, 0);
     return () => clearInterval(intervalId);
   }, [isValidated, validateRuns]);
 

@@ -5,7 +5,8 @@ import { returnToHome } from '../returnToHome';
 import { openHomeTile } from '../renderApp';
 
 // Review's list updates on a timer, which would otherwise fire outside act().
-jest.useFakeTimers();
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 beforeEach(async () => {
   // The lab opens with target face 6.

@@ -6,7 +6,8 @@ import { openHomeTile, pressButton, renderApp, restartApp } from '../renderApp';
 import { loadStorageContent, saveSampleRecords, seedStorage } from '../seedStorage';
 
 // Review's list updates on a timer, which would otherwise fire outside act().
-jest.useFakeTimers();
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 let services: AppServices;
 

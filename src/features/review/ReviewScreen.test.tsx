@@ -23,7 +23,8 @@ const DIE_RUN = createTestRun({ createdAt: '2026-03-14T10:00' });
 const DIE_RUN_NAME = 'Rolling a 6, One die, 100 trials, estimate 3.33 points off';
 
 // Review's list updates on a timer, which would otherwise fire outside act().
-jest.useFakeTimers();
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 let services: AppServices;
 

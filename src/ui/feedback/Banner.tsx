@@ -9,17 +9,19 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/dimensions';
 import { TONES } from '../theme/tones';
 import { useAnnouncement } from './useAnnouncement';
 
-interface BannerProps {
+export interface BannerProps {
   message: string;
   tone: 'danger' | 'info';
   action?: { label: string; onPress: () => void };
+  /** Pass false when several screens show the banner and the caller announces it once. */
+  isAnnounced?: boolean;
 }
 
-export function Banner({ message, tone, action }: BannerProps): ReactElement {
+export function Banner({ message, tone, action, isAnnounced = true }: BannerProps): ReactElement {
   const colors = useColors();
   const { content, background } = TONES[tone];
   const Icon = tone === 'danger' ? CircleAlert : Info;
-  useAnnouncement(message);
+  useAnnouncement(isAnnounced ? message : undefined);
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
