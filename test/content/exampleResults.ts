@@ -28,6 +28,9 @@ const SPIN = createUniformSpace(
   range(37).map(pocket => getEventPockets({ event: 'red' }).includes(pocket)),
 );
 const RED_PROBABILITY = getProbability(SPIN, isRed => isRed);
+const BIASED_SPIN = createWeightedSpace(['red', 'blue', 'green'], [45, 25, 100 - 45 - 25]);
+// Each outcome lists the sets that contain the person.
+const SET_MEMBERSHIP = createWeightedSpace(['A', 'AB', 'B', ''], [5, 3, 8, 4]);
 const SIX_ROLLS = repeatTrial(DIE, 6);
 const FOUR_SUITS = repeatTrial(createUniformSpace(CARD_SUITS), 4);
 const TWO_BALLS = drawItems('RRRBB', 2);
@@ -55,6 +58,11 @@ export const EXAMPLE_RESULTS: Record<string, number[]> = {
     getProbability(DIE, face => face === 6),
     getMean(createBinomialSpace(600, 1, 6)),
     600 * getProbability(DIE, face => face === 3),
+  ],
+  'outcomes-and-events/biased-spinner': [
+    getProbability(BIASED_SPIN, color => color !== 'green'),
+    getProbability(BIASED_SPIN, color => color === 'green'),
+    50 * getProbability(BIASED_SPIN, color => color === 'green'),
   ],
   'counting-outcomes/sum-of-nine': [
     TWO_DICE.length,
@@ -86,6 +94,11 @@ export const EXAMPLE_RESULTS: Record<string, number[]> = {
   'independent-events/test-independence': [
     getProbability(createTreeSpace(0.3, 0.2), ({ a, b }) => a && b),
     0.15 / getProbability(createTreeSpace(0.3, 0.2), ({ a, b }) => a && b),
+  ],
+  'at-least-one/set-notation': [
+    getProbability(SET_MEMBERSHIP, sets => !sets.includes('A')),
+    getProbability(SET_MEMBERSHIP, sets => sets === 'A'),
+    getProbability(SET_MEMBERSHIP, sets => sets === ''),
   ],
   'at-least-one/six-in-six': [
     getProbability(DIE, face => face !== 6),
