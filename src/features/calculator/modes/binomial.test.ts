@@ -50,6 +50,12 @@ test('substitutes the success count when the range has one term', () => {
   expect(answer.workingLines).toContain('= C(10,8) × (1/2)^8 × (1/2)^2');
 });
 
+test('titles a range with equal bounds as an exact count', () => {
+  const input = { ...TEN_FLIPS, comparison: 'between', upperSuccessCount: '8' };
+
+  expect(solveBinomial(input).result.answer.title).toBe('Exactly 8 successes in 10 tries');
+});
+
 test('gives the mean and the standard deviation', () => {
   expect(solveBinomial(TEXTBOOK_INPUT).result).toMatchObject({
     meanText: '8.2',

@@ -125,7 +125,7 @@ export function parseBinomialProblem(
   }
 
   const event = createEvent(
-    input.comparison,
+    upperCount?.value === count.value ? 'exactly' : input.comparison,
     count.value,
     upperCount?.value ?? count.value,
     trialCount.value,
