@@ -6,10 +6,11 @@ test.each([
   ['1', 'Certain'],
   ['3/10', '3/10 = 0.3'],
   ['1/6', 'Exactly 1/6'],
+  ['1/200000000', 'Exactly 1/200000000'],
   ['1/32', 'Exactly 1/32'],
-  ['99999/100000', 'Exactly 99999/100000'],
+  ['99999/100000', 'Almost certain'],
   ['1000000000000/3000000000001', 'About 0.3333'],
-  ['1/3000000000001', '<0.00000001'],
+  ['1/3000000000001', 'Almost impossible'],
 ])('describeTheoreticalValue(%s) is "%s"', (fractionText, expectedText) => {
   expect(describeTheoreticalValue(new Fraction(fractionText))).toBe(expectedText);
 });

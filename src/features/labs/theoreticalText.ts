@@ -2,6 +2,14 @@ import type Fraction from 'fraction.js';
 import { formatDecimal, formatFraction, formatNumber } from '../../format/formatNumber';
 import type { Ratio } from '../../probability/ratio';
 
+/** A longer fraction would break across the lines of a tile. The working still shows it. */
+const MAX_FRACTION_LENGTH = 11;
+/** By the first character of a decimal that prints as a bound. */
+const BOUND_DESCRIPTIONS: Partial<Record<string, string>> = {
+  '<': 'Almost impossible',
+  '>': 'Almost certain',
+};
+
 /** null unless the probability is 0 or 1. */
 export function describeCertainty({ n, d }: Ratio): string | null {
   if (n === 0n) {
@@ -17,11 +25,10 @@ export function describeTheoreticalValue(probability: Fraction): string {
   }
   const fractionText = formatFraction(probability);
   const decimalText = formatDecimal(probability);
-  const isBound = /^[<>]/.test(decimalText);
-  if (fractionText === null) {
-    return isBound ? decimalText : `About ${decimalText}`;
+  if (fractionText === null || fractionText.length > MAX_FRACTION_LENGTH) {
+    return BOUND_DESCRIPTIONS[decimalText[0]] ?? `About ${decimalText}`;
   }
-  return !isBound && probability.equals(decimalText)
+  return !(decimalText[0] in BOUND_DESCRIPTIONS) && probability.equals(decimalText)
     ? `${fractionText} = ${decimalText}`
     : `Exactly ${fractionText}`;
 }

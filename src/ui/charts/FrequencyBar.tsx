@@ -42,7 +42,7 @@ export function FrequencyBar({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  track: { flex: 1 },
+  track: { flex: 1, borderRadius: 6, backgroundColor: colors.background },
   bar: { height: '100%', borderRadius: 6 },
   nonEmptyBar: { minWidth: 3 },
   mark: {

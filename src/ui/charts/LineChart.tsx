@@ -9,8 +9,13 @@ import { RADII, SPACING } from '../theme/dimensions';
 import { useDisplayScale } from '../theme/displayScale';
 import { ChartLabel, useChartLabelMetrics } from './ChartLabel';
 import { type ChartBand, LineChartFrame } from './LineChartFrame';
-import { type ChartAxes, type ReferenceLine, calculatePlotLayout } from './lineChartLayout';
-import { type ChartPoint, LineChartPath } from './LineChartPath';
+import {
+  type ChartAxes,
+  type ChartPoint,
+  type ReferenceLine,
+  calculatePlotLayout,
+} from './lineChartLayout';
+import { LineChartPath } from './LineChartPath';
 
 /** The screen-reader alternative to scrubbing. */
 const POINT_ACTIONS = [
@@ -79,7 +84,13 @@ export function LineChart({
       onLayout={onLayout}
     >
       <View style={{ height }}>
-        <LineChartFrame axes={axes} layout={layout} band={band} referenceLines={referenceLines} />
+        <LineChartFrame
+          points={points}
+          axes={axes}
+          layout={layout}
+          band={band}
+          referenceLines={referenceLines}
+        />
         <LineChartPath
           points={points}
           axes={axes}
@@ -124,7 +135,7 @@ const useStyles = createThemedStyles(colors => ({
     position: 'absolute',
     left: 0,
     right: 0,
-    padding: SPACING.sm,
+    paddingVertical: 2,
     borderRadius: RADII.sm,
     backgroundColor: colors.text,
   },

@@ -9,6 +9,7 @@ import { useDisplayScale } from '../theme/displayScale';
 import { ChartLabel } from './ChartLabel';
 import {
   type ChartAxes,
+  type ChartPoint,
   type PlotLayout,
   type ReferenceLine,
   positionReferenceLabels,
@@ -29,6 +30,8 @@ export interface ChartBand {
 }
 
 interface LineChartFrameProps {
+  /** The line that reference labels keep clear of. */
+  points?: readonly ChartPoint[];
   axes: ChartAxes;
   layout: PlotLayout;
   band?: ChartBand;
@@ -37,6 +40,7 @@ interface LineChartFrameProps {
 
 /** Everything behind the line. The y axis of react-native-wagmi-charts is 13 px off, so it is not used. */
 export function LineChartFrame({
+  points = [],
   axes,
   layout,
   band,
@@ -100,7 +104,7 @@ export function LineChartFrame({
           </ChartLabel>
         );
       })}
-      {positionReferenceLabels(referenceLines, layout).map(({ line, bounds }) => (
+      {positionReferenceLabels(referenceLines, points, layout).map(({ line, bounds }) => (
         <View key={line.label} style={[styles.referenceLabelBounds, bounds]}>
           <ChartLabel preset="axisStrong" color={line.color} style={styles.referenceLabel}>
             {line.label}

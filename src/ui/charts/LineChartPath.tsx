@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { DURATIONS_MS } from '../motion/useAnimatedNumber';
 import { type ColorName, useColors } from '../theme/colors';
 import { useDisplayScale } from '../theme/displayScale';
-import type { ChartAxes, PlotLayout } from './lineChartLayout';
+import type { ChartAxes, ChartPoint, PlotLayout } from './lineChartLayout';
 
 /** react-native-wagmi-charts subtracts this from its `height`, for labels that are not used here. */
 const RESERVED_HEIGHT = 40;
@@ -15,11 +15,6 @@ const RESERVED_HEIGHT = 40;
 const Y_GUTTER = 8;
 /** A touch that moves sooner scrolls the screen. */
 const SCRUB_DELAY_MS = 150;
-
-export interface ChartPoint {
-  x: number;
-  y: number;
-}
 
 interface ScrubObserverProps {
   /** Receives null when the touch ends. */

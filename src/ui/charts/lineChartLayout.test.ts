@@ -31,6 +31,11 @@ const LABEL_PAIRS = cross(range(101), range(101), (theoretical, estimate) =>
       { label: 'Theoretical', value: theoretical },
       { label: 'Estimate', value: estimate },
     ],
+    [
+      { x: 1, y: 0 },
+      { x: 2, y: 70 },
+      { x: 3.09, y: 50 },
+    ],
     LAYOUT,
   ).map(({ bounds }) => bounds),
 );
@@ -51,7 +56,8 @@ test('two reference labels never overlap', () => {
   const overlappingPairs = LABEL_PAIRS.filter(
     ([lower, upper]) =>
       Math.abs(lower.top - upper.top) < LAYOUT.lineHeight &&
-      Math.round(upper.left + upper.width - lower.left) > 0,
+      upper.left + upper.width > lower.left &&
+      lower.left + lower.width > upper.left,
   );
 
   expect(overlappingPairs).toEqual([]);
@@ -63,4 +69,16 @@ test('a reference label never leaves the chart or covers an axis', () => {
   );
 
   expect(outlyingLabels).toEqual([]);
+});
+
+test('a reference label moves left of a data line that would cross it', () => {
+  const points = [
+    { x: 1, y: 90 },
+    { x: 2.9, y: 90 },
+    { x: 3.09, y: 10 },
+  ];
+
+  const [{ bounds }] = positionReferenceLabels([{ label: 'Estimate', value: 50 }], points, LAYOUT);
+
+  expect(bounds.left + bounds.width).toBeLessThan(LAYOUT.getX(2.9));
 });

@@ -1,8 +1,13 @@
-import { max, sort } from 'd3-array';
+import { max, pairs, sort } from 'd3-array';
 import type { ColorName } from '../theme/colors';
 import { SPACING } from '../theme/dimensions';
 
 const LABEL_GAP = 3;
+
+export interface ChartPoint {
+  x: number;
+  y: number;
+}
 
 export interface ChartTick {
   value: number;
@@ -74,26 +79,80 @@ export function selectVisibleXTicks(xTicks: readonly ChartTick[], layout: PlotLa
 
 interface ReferenceLabel {
   line: ReferenceLine;
-  bounds: { left: number; top: number; width: number };
+  bounds: { left: number; top: number; width: number; height: number };
 }
 
 /**
- * Labels sit at the right end of their lines: the lowest below its line if there is room, the
- * others above theirs. A label that would cover a lower one moves to the left of it.
+ * The lowest label sits below its line if there is room, and the others above theirs. Each takes
+ * the rightmost position that is clear of the other labels and, if possible, of the data line.
  */
 export function positionReferenceLabels(
   lines: readonly ReferenceLine[],
-  { getY, right, bottom, characterWidth, lineHeight }: PlotLayout,
+  points: readonly ChartPoint[],
+  layout: PlotLayout,
 ): ReferenceLabel[] {
+  const segments = pairs(points.map(({ x, y }) => ({ x: layout.getX(x), y: layout.getY(y) })));
   const labels: ReferenceLabel[] = [];
-  for (const line of sort(lines, ({ value }) => value)) {
-    const lineY = getY(line.value);
-    const isBelow = labels.length === 0 && lineY + LABEL_GAP + lineHeight <= bottom;
-    const top = isBelow ? lineY + LABEL_GAP : lineY - LABEL_GAP - lineHeight;
-    const width = line.label.length * characterWidth;
-    const obstacles = labels.filter(({ bounds }) => Math.abs(bounds.top - top) < lineHeight);
-    const labelRight = Math.min(right - SPACING.sm, ...obstacles.map(({ bounds }) => bounds.left));
-    labels.push({ line, bounds: { left: labelRight - width, top, width } });
+  const ascendingLines = sort(lines, ({ value }) => value);
+  for (const line of ascendingLines) {
+    const top = getLabelTop(line, ascendingLines, layout);
+    const width = line.label.length * layout.characterWidth;
+    const maxLeft = layout.right - SPACING.sm - width;
+    const candidates = [maxLeft, Math.max(layout.left, maxLeft - width), layout.left].map(left => ({
+      left,
+      top,
+      width,
+      height: layout.lineHeight,
+    }));
+    const [bounds] = sort(
+      candidates,
+      candidate => labels.some(label => overlapsBox(candidate, getCorners(label.bounds))),
+      candidate => segments.some(segment => overlapsBox(candidate, segment)),
+    );
+    labels.push({ line, bounds });
   }
   return labels;
+}
+
+function getLabelTop(
+  line: ReferenceLine,
+  ascendingLines: readonly ReferenceLine[],
+  { getY, bottom, lineHeight }: PlotLayout,
+): number {
+  const lineY = getY(line.value);
+  const labelExtent = LABEL_GAP + lineHeight;
+  if (line === ascendingLines[0] && lineY + labelExtent <= bottom) {
+    return lineY + LABEL_GAP;
+  }
+  // The label also clears any line that would run through it.
+  const nearbyLineYs = ascendingLines
+    .map(({ value }) => getY(value))
+    .filter(y => y >= lineY - labelExtent);
+  return Math.min(...nearbyLineYs) - labelExtent;
+}
+
+function getCorners({
+  left,
+  top,
+  width,
+  height,
+}: ReferenceLabel['bounds']): [ChartPoint, ChartPoint] {
+  return [
+    { x: left, y: top },
+    { x: left + width, y: top + height },
+  ];
+}
+
+/** Whether `bounds` overlaps the box with the two given opposite corners. */
+function overlapsBox(
+  bounds: ReferenceLabel['bounds'],
+  [first, second]: [ChartPoint, ChartPoint],
+): boolean {
+  const [start, end] = getCorners(bounds);
+  return (
+    Math.max(first.x, second.x) > start.x &&
+    Math.min(first.x, second.x) < end.x &&
+    Math.max(first.y, second.y) > start.y &&
+    Math.min(first.y, second.y) < end.y
+  );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Grid } from '../layout/Grid';
+import { useWindowClass } from '../layout/useWindowClass';
 import { AppText } from '../text/AppText';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, RADII } from '../theme/dimensions';
@@ -10,7 +11,7 @@ import { Touchable } from './Touchable';
 const CHIP_GAP = 6;
 
 interface ChipGroupProps<Value> extends SelectionProps<Value> {
-  /** Makes the chips equal in width. Without it they fit their labels and wrap. */
+  /** Makes the chips equal in width. Without it, or with large text, they fit their labels and wrap. */
   columnCount?: number;
 }
 
@@ -22,7 +23,8 @@ export function ChipGroup<Value>({
   columnCount,
 }: ChipGroupProps<Value>): ReactElement {
   const styles = useStyles();
-  const isGrid = columnCount !== undefined;
+  const { hasLargeText } = useWindowClass();
+  const isGrid = columnCount !== undefined && !hasLargeText;
   const chips = options.map((option, index) => {
     const isSelected = option.value === selectedValue;
     return (

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { formatInteger, formatPercentage } from '../../../format/formatNumber';
 import { createRatio } from '../../../probability/ratio';
 import { type StatTile, StatTiles } from '../../../ui/charts/StatTiles';
+import { useWindowClass } from '../../../ui/layout/useWindowClass';
 import { describeTheoreticalValue } from '../theoreticalText';
 
 type TileContent = Omit<StatTile, 'label' | 'tone'>;
@@ -18,13 +19,15 @@ interface ComparisonTilesProps {
 }
 
 export function ComparisonTiles(props: ComparisonTilesProps): ReactElement {
+  const { isNarrow } = useWindowClass();
   const tiles: StatTile[] = [
     { label: 'Theoretical', tone: 'primary', ...getTheoreticalContent(props) },
     { label: 'Observed', tone: 'observed', ...getObservedContent(props) },
   ];
   if (props.estimate !== null) {
     const value = formatPercentage(props.estimate);
-    tiles.unshift({ label: 'Estimate', tone: 'estimate', value, caption: 'Before the run' });
+    const caption = isNarrow ? 'Beforehand' : 'Before the run';
+    tiles.unshift({ label: 'Estimate', tone: 'estimate', value, caption });
   }
   return <StatTiles tiles={tiles} />;
 }

@@ -33,7 +33,7 @@ export function OutcomeFrequencyCard({
   showsExpected = true,
 }: OutcomeFrequencyCardProps): ReactElement {
   const trialCount = sum(counts);
-  const isHorizontal = outcomes.length <= MAX_HORIZONTAL_BAR_COUNT;
+  const isHorizontal = setup.labType === 'roulette' || outcomes.length <= MAX_HORIZONTAL_BAR_COUNT;
   const rows = outcomes.map(({ label, probability, isSuccess }, outcomeIndex) => ({
     label,
     value: counts[outcomeIndex],
@@ -45,11 +45,11 @@ export function OutcomeFrequencyCard({
   const description = `Outcome frequency. ${rows.map(describeRow).join('. ')}.`;
 
   function renderChart(): ReactElement {
-    if (isHorizontal) {
-      return <FrequencyBars description={description} bars={rows} />;
-    }
     if (setup.labType === 'roulette') {
       return <PocketFrequencyChart description={description} bars={rows} />;
+    }
+    if (isHorizontal) {
+      return <FrequencyBars description={description} bars={rows} />;
     }
     return (
       <ColumnChart

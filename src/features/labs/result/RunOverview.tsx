@@ -30,7 +30,7 @@ export function RunOverview({ run, analysis }: RunOverviewProps): ReactElement {
     <>
       <ScreenHeadline
         title={experiment.eventLabel}
-        subtitle={`${experiment.setupDescription} · ${formatInteger(run.sampleSize)} trials`}
+        subtitle={`${experiment.setupDescription} · ${formatInteger(run.sampleSize)}\u00A0trials`}
       />
       <ComparisonTiles
         estimate={estimate}

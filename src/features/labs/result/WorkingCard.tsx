@@ -5,6 +5,7 @@ import { Card } from '../../../ui/layout/Card';
 import { AppText } from '../../../ui/text/AppText';
 import { FormulaBlock } from '../../../ui/text/FormulaBlock';
 import { SPACING } from '../../../ui/theme/dimensions';
+import { splitFormula } from './splitFormula';
 
 export function WorkingCard({ experiment }: { experiment: Experiment }): ReactElement {
   return (
@@ -12,7 +13,7 @@ export function WorkingCard({ experiment }: { experiment: Experiment }): ReactEl
       {experiment.describeWorking().map(({ explanation, formula }, index) => (
         <View key={index} style={styles.step}>
           <AppText>{explanation}</AppText>
-          <FormulaBlock lines={[formula]} />
+          <FormulaBlock lines={splitFormula(formula)} />
         </View>
       ))}
     </Card>

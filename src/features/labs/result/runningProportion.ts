@@ -1,12 +1,11 @@
-import { nice, range, ticks } from 'd3-array';
+import { nice, ticks } from 'd3-array';
 import { type Checkpoint, getCheckpoints } from '../../../experiments/checkpoints';
 import type { ExperimentRun } from '../../../experiments/experimentRun';
 import { formatInteger, formatPercentage } from '../../../format/formatNumber';
 import { createRatio } from '../../../probability/ratio';
 import { calculateUsualRange } from '../../../probability/usualRange';
 import type { ChartBand } from '../../../ui/charts/LineChartFrame';
-import type { ChartAxes, ChartTick } from '../../../ui/charts/lineChartLayout';
-import type { ChartPoint } from '../../../ui/charts/LineChartPath';
+import type { ChartAxes, ChartPoint, ChartTick } from '../../../ui/charts/lineChartLayout';
 
 const Y_TICK_COUNT = 4;
 /** Keeps ticks at least 0.01% apart, the precision with which a percentage near 100% is printed. */
@@ -35,12 +34,14 @@ export function calculateRunningProportion(run: ExperimentRun): RunningProportio
     return { x: Math.log10(trialCount), minY: minCount / trialCount, maxY: maxCount / trialCount };
   });
   const [minX, maxX] = [points[0].x, points[points.length - 1].x];
+  // Powers of ten, with their doubles and halves on an axis shorter than two decades.
+  const xTickPattern = maxX - minX < 2 ? /^[125]0*$/ : /^10*$/;
   const axes: ChartAxes = {
     xDomain: [minX, maxX],
-    xTicks: [
-      ...range(minX, maxX).map(value => ({ value, label: formatInteger(10 ** value) })),
-      { value: maxX, label: formatInteger(run.sampleSize) },
-    ],
+    xTicks: checkpoints
+      .map(({ trialCount }) => trialCount)
+      .filter(trialCount => trialCount === run.sampleSize || xTickPattern.test(String(trialCount)))
+      .map(trialCount => ({ value: Math.log10(trialCount), label: formatInteger(trialCount) })),
     yTicks: createPercentageTicks([
       theoreticalP,
       run.estimate ?? theoreticalP,

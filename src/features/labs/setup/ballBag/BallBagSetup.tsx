@@ -65,6 +65,7 @@ export function BallBagSetup({ initialParams }: { initialParams: BallBagParams }
             <>
               <ChipGroup
                 label="Colour that counts"
+                columnCount={Math.min(3, draft.groups.length)}
                 options={draft.groups.map(({ color }) => ({
                   value: color,
                   label: capitalizeText(color),
@@ -72,18 +73,18 @@ export function BallBagSetup({ initialParams }: { initialParams: BallBagParams }
                 selectedValue={draft.targetColor}
                 onSelect={targetColor => updateDraft({ targetColor })}
               />
-              <SegmentedControl
-                label="Comparison"
-                options={COMPARISON_OPTIONS}
-                selectedValue={draft.comparison}
-                onSelect={comparison => updateDraft({ comparison })}
-              />
               <CountField
                 label="How many"
                 text={draft.targetCountText}
                 onChangeText={targetCountText => updateDraft({ targetCountText })}
                 minValue={0}
                 maxValue={maxTargetCount}
+              />
+              <SegmentedControl
+                label="Comparison"
+                options={COMPARISON_OPTIONS}
+                selectedValue={draft.comparison}
+                onSelect={comparison => updateDraft({ comparison })}
               />
             </>
           )}

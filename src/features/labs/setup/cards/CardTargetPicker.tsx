@@ -38,6 +38,7 @@ export function CardTargetPicker({ target, onSelect }: CardTargetPickerProps): R
       {groupTargets.length > 1 && (
         <ChipGroup
           label="Cards that count"
+          columnCount={groupTargets === CARD_RANKS ? 4 : 2}
           options={groupTargets.map(value => ({
             value,
             label: capitalizeText(getCardTargetNoun(value).plural),

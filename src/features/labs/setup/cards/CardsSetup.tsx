@@ -90,6 +90,7 @@ export function CardsSetup({ initialParams }: { initialParams: CardsParams }): R
           {event.type === 'pattern' ? (
             <ChipGroup
               label="Pattern"
+              columnCount={2}
               options={PATTERN_OPTIONS}
               selectedValue={event.pattern}
               onSelect={pattern => updateParams({ event: { ...event, pattern } })}
