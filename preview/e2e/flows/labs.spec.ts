@@ -73,7 +73,8 @@ test('the scrub readout follows the touch and ends with it', async ({ page }) =>
   await readout.waitFor();
   const { x, y, width, height } = await chart.boundingBox();
 
-  await page.mouse.move(x + width, y + height / 2, { steps: 4 });
+  // In a browser, a long press reports each position one event late, so the steps are small.
+  await page.mouse.move(x + width, y + height / 2, { steps: 20 });
   await expect(readout).toHaveText(/of 10,000 trials$/);
   await page.mouse.up();
 

@@ -7,6 +7,7 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { useRun } from '../../../storage/hooks';
 import { Screen } from '../../../ui/layout/Screen';
 import { TwoPane } from '../../../ui/layout/TwoPane';
+import { useWindowClass } from '../../../ui/layout/useWindowClass';
 import { RandomVariationLink } from '../randomVariation/RandomVariationLink';
 import { IndependenceNote } from '../roulette/IndependenceNote';
 import { JobStatus } from '../run/JobStatus';
@@ -29,6 +30,7 @@ function RunResult({
   run,
 }: ScreenProps<'RunResult'> & { run: ExperimentRun }): ReactElement {
   const { config: setup, sampleSize } = run;
+  const { isWide } = useWindowClass();
   const analysis = useMemo(() => analyzeRun(run), [run]);
   const summary = useMemo(() => formatRunSummary(run), [run]);
   const { runActor, startRun } = useLabRunner(runId => navigation.setParams({ runId }));
@@ -38,6 +40,7 @@ function RunResult({
     navigation.setOptions({ title: `${LAB_NAMES[setup.labType]} result` });
   }, [navigation, setup.labType]);
 
+  const workingCard = <WorkingCard experiment={experiment} />;
   const footer = (
     <>
       <JobStatus runActor={runActor} labType={setup.labType} />
@@ -56,14 +59,23 @@ function RunResult({
       <RunOverview key={run.id} run={run} analysis={analysis} />
       {setup.labType === 'roulette' && <IndependenceNote />}
       <TwoPane
-        start={<RunningProportionCard run={run} />}
-        end={
-          <OutcomeFrequencyCard setup={setup} outcomes={experiment.outcomes} counts={run.counts} />
+        start={
+          <>
+            <RunningProportionCard run={run} />
+            {isWide && workingCard}
+          </>
         }
-      />
-      <TwoPane
-        start={<WorkingCard experiment={experiment} />}
-        end={<RandomVariationLink setup={setup} />}
+        end={
+          <>
+            <OutcomeFrequencyCard
+              setup={setup}
+              outcomes={experiment.outcomes}
+              counts={run.counts}
+            />
+            {!isWide && workingCard}
+            <RandomVariationLink setup={setup} />
+          </>
+        }
       />
     </Screen>
   );

@@ -1,8 +1,16 @@
-import { CARD_PATTERNS, classifyCards } from '../../../../experiments/labs/cardPatterns';
+import {
+  CARD_PATTERNS,
+  classifyCards,
+  KEYED_DECK,
+} from '../../../../experiments/labs/cardPatterns';
 import { PATTERN_EXAMPLES } from './patternExamples';
 
 test.each(CARD_PATTERNS)('the example of %s has that pattern', pattern => {
-  expect(classifyCards(PATTERN_EXAMPLES[pattern].cards)).toBe(pattern);
+  const cards = PATTERN_EXAMPLES[pattern].cards.map(({ rank, suit }) =>
+    KEYED_DECK.find(card => card.rank === rank && card.suit === suit),
+  );
+
+  expect(classifyCards(cards)).toBe(pattern);
 });
 
 test.each(CARD_PATTERNS)('the example of %s has five distinct cards', pattern => {
