@@ -64,7 +64,8 @@ export function TextBox({
       autoComplete="off"
       autoCorrect={false}
       disableFullscreenUI
-      selectTextOnFocus={keypad !== 'text'}
+      // Android selects all again when a focused box is laid out, so the next key would erase it.
+      selectTextOnFocus={keypad !== 'text' && !(Platform.OS === 'android' && isFocused)}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
