@@ -15,7 +15,6 @@ export function BinomialCards({ result }: { result: BinomialResult }): ReactElem
   const plotHeight = usePlotHeight();
   return (
     <>
-      {' '}
       <PictureCard title="The whole distribution" caption={caption}>
         <ColumnChart
           description={`Chance of each number of successes, with a mean of ${meanText}. ${answer.title}: ${answer.percentText}.`}
