@@ -17,7 +17,8 @@ export function SwitchRow({ label, isOn, onChange }: SwitchRowProps): ReactEleme
     <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!isOn)} style={styles.row}>
       <FieldRow label={label}>
         <Switch
-          aria-label={label}
+          // Unlike View, Switch does not translate aria-label into the native prop.
+          accessibilityLabel={label}
           value={isOn}
           onValueChange={onChange}
           trackColor={{ false: colors.borderStrong, true: colors.brand }}
