@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { type GlossaryTerm, getGlossaryTerms } from '../../content/glossary';
 import { findLesson } from '../../content/lessons';
 import { searchGlossary } from '../../content/searchGlossary';
@@ -29,11 +29,6 @@ export function GlossaryScreen({ navigation }: ScreenProps<'Glossary'>): ReactEl
   const relatedLesson = selectedTerm && findLesson(selectedTerm.lessonId);
   useAnnouncement(query === '' ? undefined : formatMatchCount(matches.length));
 
-  function openTerm(term: GlossaryTerm): void {
-    Keyboard.dismiss();
-    setSelectedTerm(term);
-  }
-
   function openLesson(lessonId: string): void {
     setSelectedTerm(undefined);
     navigation.navigate('Lesson', { lessonId });
@@ -57,7 +52,7 @@ export function GlossaryScreen({ navigation }: ScreenProps<'Glossary'>): ReactEl
             <ListRow
               key={term.id}
               aria-label={`${term.term}: ${term.definition}`}
-              onPress={() => openTerm(term)}
+              onPress={() => setSelectedTerm(term)}
             >
               <AppText preset="bodyStrong">
                 <HighlightedText text={term.term} ranges={nameRanges} />

@@ -1,6 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import {
+  Keyboard,
+  Modal,
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Reveal } from '../motion/Reveal';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { DisplayScaleContext } from '../theme/displayScale';
 
@@ -21,27 +30,41 @@ export function Overlay({
   children,
 }: OverlayProps): ReactElement {
   const styles = useStyles();
-  const isMotionReduced = useReducedMotion();
+  const insets = useSafeAreaInsets();
+  const safeAreaStyle = { paddingLeft: insets.left, paddingRight: insets.right };
+
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType={isMotionReduced ? 'none' : 'fade'}
+      // On iOS, a Modal that is toggled during its native transition can block every touch.
+      animationType="none"
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
     >
-      <View style={[styles.scrim, style]} onAccessibilityEscape={onClose}>
-        {closesOnBackdropPress && (
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        )}
-        <DisplayScaleContext value={1}>{children}</DisplayScaleContext>
-      </View>
+      <Reveal offsetY={0} style={[styles.scrim, safeAreaStyle]}>
+        {/* The escape gesture reaches only native ancestors, so this view must not be flattened. */}
+        <View collapsable={false} style={[styles.content, style]} onAccessibilityEscape={onClose}>
+          {closesOnBackdropPress && (
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={onClose}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+          <DisplayScaleContext value={1}>{children}</DisplayScaleContext>
+        </View>
+      </Reveal>
     </Modal>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  scrim: { flex: 1, alignItems: 'center', backgroundColor: colors.scrim },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  content: { flex: 1, alignItems: 'center' },
 }));
