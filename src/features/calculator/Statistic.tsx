@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/text/AppText';
 import { SPACING } from '../../ui/theme/dimensions';
+import { useFontScale } from '../../ui/theme/fontScale';
 import type { TextPreset } from '../../ui/theme/typography';
 
 const MAX_HERO_LENGTH = 9;
@@ -9,7 +10,7 @@ const MAX_TITLE_LENGTH = 19;
 
 /** The largest type in which `text` fits one line of a card on the narrowest phone. */
 export function useAnswerPreset(text: string): TextPreset {
-  const scaledLength = text.length * useWindowDimensions().fontScale;
+  const scaledLength = text.length * useFontScale();
   if (scaledLength <= MAX_HERO_LENGTH) {
     return 'hero';
   }

@@ -3,10 +3,10 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { IconButton } from '../../ui/controls/IconButton';
-import { MAX_FONT_SCALE } from '../../ui/text/AppText';
 import { useColors } from '../../ui/theme/colors';
 import { createThemedStyles } from '../../ui/theme/createThemedStyles';
 import { RADII, SPACING } from '../../ui/theme/dimensions';
+import { MAX_FONT_SCALE } from '../../ui/theme/fontScale';
 import { FONTS } from '../../ui/theme/typography';
 
 const MAX_QUERY_LENGTH = 60;

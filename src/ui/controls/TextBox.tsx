@@ -1,15 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import {
-  type KeyboardTypeOptions,
-  Platform,
-  TextInput,
-  type TextStyle,
-  useWindowDimensions,
-} from 'react-native';
-import { MAX_FONT_SCALE } from '../text/AppText';
+import { type KeyboardTypeOptions, Platform, TextInput, type TextStyle } from 'react-native';
 import { useColors } from '../theme/colors';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/dimensions';
+import { MAX_FONT_SCALE, useFontScale } from '../theme/fontScale';
 import { FONTS } from '../theme/typography';
 
 const KEYBOARD_TYPES = {
@@ -46,10 +40,10 @@ export function TextBox({
 }: TextBoxProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [isFocused, setIsFocused] = useState(false);
   const widthStyle: TextStyle = {
-    width: width === undefined ? '100%' : width * Math.min(fontScale, MAX_FONT_SCALE),
+    width: width === undefined ? '100%' : width * fontScale,
   };
 
   return (

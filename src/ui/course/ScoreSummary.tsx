@@ -1,6 +1,6 @@
 import { arc } from 'd3-shape';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { useAnnouncement } from '../feedback/useAnnouncement';
@@ -8,6 +8,7 @@ import { DURATIONS_MS, useAnimatedNumber } from '../motion/useAnimatedNumber';
 import { AppText } from '../text/AppText';
 import { useColors } from '../theme/colors';
 import { SPACING } from '../theme/dimensions';
+import { useFontScale } from '../theme/fontScale';
 
 const RING_SIZE = 148;
 const MAX_RING_SIZE = 256;
@@ -24,7 +25,7 @@ interface ScoreSummaryProps {
 /** The end of a lesson or a challenge: a ring with one segment per question. */
 export function ScoreSummary({ title, message, score, total }: ScoreSummaryProps): ReactElement {
   const colors = useColors();
-  const size = Math.min(RING_SIZE * useWindowDimensions().fontScale, MAX_RING_SIZE);
+  const size = Math.min(RING_SIZE * useFontScale(), MAX_RING_SIZE);
   const progress = useAnimatedNumber(1, { durationMs: DURATIONS_MS.long });
   const ringStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),

@@ -16,6 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MAX_TEXT_WIDTH, SPACING } from '../theme/dimensions';
 import { DisplayScaleContext } from '../theme/displayScale';
+import { useFontScale } from '../theme/fontScale';
 import { useWindowClass } from './useWindowClass';
 
 /** Space kept between the caret and the footer: the rest of the field and its message. */
@@ -48,7 +49,8 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { isTablet } = useWindowClass();
   const banner = useContext(ScreenBannerContext);
   const [footerHeight, setFooterHeight] = useState(0);

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { type ColorName, useColors } from '../theme/colors';
 import { useDisplayScale } from '../theme/displayScale';
+import { MAX_FONT_SCALE } from '../theme/fontScale';
 import { TEXT_PRESETS, type TextPreset } from '../theme/typography';
-
-export const MAX_FONT_SCALE = 2;
 
 interface AppTextProps extends TextProps {
   preset?: TextPreset;

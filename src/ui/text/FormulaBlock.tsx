@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { useMeasuredWidth } from '../layout/useMeasuredWidth';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADII, SPACING } from '../theme/dimensions';
 import { useDisplayScale } from '../theme/displayScale';
+import { useFontScale } from '../theme/fontScale';
 import { TEXT_PRESETS } from '../theme/typography';
 import { AppText } from './AppText';
 
@@ -19,7 +20,7 @@ interface FormulaBlockProps {
 export function FormulaBlock({ lines }: FormulaBlockProps): ReactElement {
   const styles = useStyles();
   const { width, onLayout } = useMeasuredWidth();
-  const textScale = useWindowDimensions().fontScale * useDisplayScale();
+  const textScale = useFontScale() * useDisplayScale();
   const characterWidth = TEXT_PRESETS.formula.fontSize * MONOSPACE_ADVANCE_EM * textScale;
   const fitsAtFullSize = lines.every(
     line => line.length * characterWidth <= width - 2 * SPACING.lg,

@@ -1,6 +1,6 @@
 import { max, range } from 'd3-array';
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getPocketColor, POCKETS } from '../../../experiments/labs/rouletteWheel';
 import { FrequencyBar } from '../../../ui/charts/FrequencyBar';
 import type { FrequencyBars } from '../../../ui/charts/FrequencyBars';
@@ -11,6 +11,7 @@ import { AppText } from '../../../ui/text/AppText';
 import { OBJECT_COLORS } from '../../../ui/theme/colors';
 import { SPACING } from '../../../ui/theme/dimensions';
 import { useDisplayScale } from '../../../ui/theme/displayScale';
+import { useFontScale } from '../../../ui/theme/fontScale';
 
 const MIN_COLUMN_WIDTH = 120;
 const POCKET_LABEL_WIDTH = 24;
@@ -23,7 +24,7 @@ export function PocketFrequencyChart({
 }: ComponentProps<typeof FrequencyBars>): ReactElement {
   const pocketColors = usePocketColors();
   const { width, onLayout } = useMeasuredWidth();
-  const textScale = useWindowDimensions().fontScale * useDisplayScale();
+  const textScale = useFontScale() * useDisplayScale();
   const columnCount = Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * textScale)));
   const rowCount = Math.ceil(POCKETS.length / columnCount);
   const maxValue = max(bars, bar => Math.max(bar.value, bar.markValue ?? 0)) || 1;

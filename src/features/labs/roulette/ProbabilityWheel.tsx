@@ -4,9 +4,10 @@ import type { RouletteParams } from '../../../experiments/labs/roulette';
 import { POCKET_COUNT } from '../../../experiments/labs/rouletteWheel';
 import { formatList } from '../../../experiments/wording';
 import { useMeasuredWidth } from '../../../ui/layout/useMeasuredWidth';
-import { AppText, MAX_FONT_SCALE } from '../../../ui/text/AppText';
+import { AppText } from '../../../ui/text/AppText';
 import { StackedFraction } from '../../../ui/text/StackedFraction';
 import { DisplayScaleContext } from '../../../ui/theme/displayScale';
+import { useFontScale } from '../../../ui/theme/fontScale';
 import { describeEvent } from './describeEvent';
 import { EventWheel } from './EventWheel';
 
@@ -18,11 +19,12 @@ const MAX_WINDOW_HEIGHT_SHARE = 0.6;
 /** The wheel with the event's theoretical probability in its middle. */
 export function ProbabilityWheel({ params }: { params: RouletteParams }): ReactElement {
   const { width, onLayout } = useMeasuredWidth();
-  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const windowHeight = useWindowDimensions().height;
+  const fontScale = useFontScale();
   const { label, pockets, percentage, probabilityText } = describeEvent(params);
   const size = Math.min(width, Math.max(MIN_SIZE, windowHeight * MAX_WINDOW_HEIGHT_SHARE));
   // The text must fit the wheel whatever the font scale. EventPicker repeats it as scalable text.
-  const textScale = size / BASE_SIZE / Math.min(fontScale, MAX_FONT_SCALE);
+  const textScale = size / BASE_SIZE / fontScale;
   const pocketList = formatList(pockets, 'and') || 'none';
 
   return (
