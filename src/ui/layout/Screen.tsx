@@ -21,6 +21,10 @@ import { useWindowClass } from './useWindowClass';
 
 /** Space kept between the caret and the footer: the rest of the field and its message. */
 const FIELD_MESSAGE_CLEARANCE = 64;
+const MAX_CLEARANCE_WINDOW_SHARE = 0.1;
+const KEYBOARD_AND_HEADER_HEIGHT = 400;
+/** At the default font scale. */
+const FIELD_AND_FOOTER_HEIGHT = 140;
 const PRESENTATION_BASE_WIDTH = 840;
 const MAX_CONTENT_WIDTHS = { text: MAX_TEXT_WIDTH, wide: 1040, presentation: undefined };
 
@@ -29,7 +33,7 @@ export const ScreenBannerContext = createContext<ReactNode>(null);
 
 interface ScreenProps {
   children: ReactNode;
-  /** Stays above the bottom safe area and the keyboard. */
+  /** Stays above the bottom safe area, and above the keyboard unless it would cover the field. */
   footer?: ReactNode;
   /** `presentation` takes the whole width and enlarges text on a tablet. */
   layout?: keyof typeof MAX_CONTENT_WIDTHS;
@@ -49,7 +53,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const fontScale = useFontScale();
   const { isTablet } = useWindowClass();
   const banner = useContext(ScreenBannerContext);
@@ -63,6 +67,12 @@ export function Screen({
     paddingRight: insets.right,
     paddingBottom: footer || !isScrollable ? insets.bottom : 0,
   };
+  const canRaiseFooter = height >= KEYBOARD_AND_HEADER_HEIGHT + FIELD_AND_FOOTER_HEIGHT * fontScale;
+  const raisedFooterHeight = footer && canRaiseFooter ? footerHeight : 0;
+  const fieldClearance = Math.min(
+    FIELD_MESSAGE_CLEARANCE * fontScale,
+    height * MAX_CLEARANCE_WINDOW_SHARE,
+  );
   const columnStyle = [styles.column, { maxWidth: MAX_CONTENT_WIDTHS[layout] }];
   const scrollEndStyle = { paddingBottom: SPACING.lg + (footer ? 0 : insets.bottom) };
 
@@ -75,7 +85,7 @@ export function Screen({
             ref={scrollRef}
             // Lets a hardware keyboard scroll a screen that has no control.
             tabIndex={0}
-            bottomOffset={(footer ? footerHeight : 0) + FIELD_MESSAGE_CLEARANCE * fontScale}
+            bottomOffset={raisedFooterHeight + fieldClearance}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="interactive"
             contentContainerStyle={styles.scrollContent}
@@ -87,7 +97,11 @@ export function Screen({
         )}
       </DisplayScaleContext>
       {footer ? (
-        <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.footer}>
+        <KeyboardStickyView
+          enabled={canRaiseFooter}
+          offset={{ opened: insets.bottom }}
+          style={styles.footer}
+        >
           <View
             style={[styles.column, styles.footerContent]}
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
