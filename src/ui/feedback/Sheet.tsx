@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/IconButton';
+import { useWindowClass } from '../layout/useWindowClass';
 import { Reveal } from '../motion/Reveal';
 import { AppText } from '../text/AppText';
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -30,6 +31,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { hasLargeText } = useWindowClass();
   return (
     <Overlay
       title={title}
@@ -41,7 +43,7 @@ export function Sheet({
         <View style={styles.header}>
           {leading}
           <View style={styles.titles}>
-            <AppText role="heading" preset="title">
+            <AppText role="heading" preset={hasLargeText ? 'heading' : 'title'}>
               {title}
             </AppText>
             {subtitle === undefined ? null : (

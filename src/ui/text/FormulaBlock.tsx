@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMeasuredWidth } from '../layout/useMeasuredWidth';
+import { useWindowClass } from '../layout/useWindowClass';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADII, SPACING } from '../theme/dimensions';
 import { useDisplayScale } from '../theme/displayScale';
@@ -20,6 +21,7 @@ interface FormulaBlockProps {
 export function FormulaBlock({ lines }: FormulaBlockProps): ReactElement {
   const styles = useStyles();
   const { width, onLayout } = useMeasuredWidth();
+  const { hasLargeText } = useWindowClass();
   const textScale = useFontScale() * useDisplayScale();
   const characterWidth = TEXT_PRESETS.formula.fontSize * MONOSPACE_ADVANCE_EM * textScale;
   const fitsAtFullSize = lines.every(
@@ -35,7 +37,8 @@ export function FormulaBlock({ lines }: FormulaBlockProps): ReactElement {
           <View key={index} style={styles.line}>
             {prefix !== '' && (
               <AppText preset={preset} color="primary">
-                {prefix}
+                {/* With large text, an indent would break a number across lines. */}
+                {hasLargeText ? prefix.trimStart() : prefix}
               </AppText>
             )}
             <AppText

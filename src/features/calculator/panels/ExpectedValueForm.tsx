@@ -3,12 +3,12 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_NUMBER_TEXT_LENGTH } from '../../../format/parseNumber';
+import { ChartLabel } from '../../../ui/charts/ChartLabel';
 import { Button } from '../../../ui/controls/Button';
 import { FieldError } from '../../../ui/controls/FieldError';
 import { IconButton } from '../../../ui/controls/IconButton';
 import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
 import { TextBox, type TextBoxProps } from '../../../ui/controls/TextBox';
-import { AppText } from '../../../ui/text/AppText';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/dimensions';
 import type {
   ExpectedValueField,
@@ -69,9 +69,9 @@ export function ExpectedValueForm({
       <View style={styles.table}>
         <View aria-hidden style={[styles.row, styles.header]}>
           {['Value', likelihoodColumn.label].map(label => (
-            <AppText key={label} preset="label" color="textMuted" style={styles.cell}>
+            <ChartLabel key={label} preset="label" style={styles.cell}>
               {label}
-            </AppText>
+            </ChartLabel>
           ))}
         </View>
         {rows.map((row, rowIndex) => (
