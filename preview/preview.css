@@ -12,6 +12,7 @@
 }
 @font-face {
   font-family: Figtree-Bold;
+  font-weight: 700;
   src: url('../assets/fonts/Figtree-Bold.ttf');
 }
 @font-face {

@@ -5,7 +5,7 @@ import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 import { getSectorPath } from '../illustrations/shapeGeometry';
 import { DURATIONS_MS, useAnimatedNumber } from '../motion/useAnimatedNumber';
 import { OBJECT_COLORS, useColors } from '../theme/colors';
-import { FONTS } from '../theme/typography';
+import { SVG_BOLD_FONT } from '../theme/typography';
 import { AccessibleImage } from './AccessibleImage';
 import { type PocketColors, usePocketColors } from './usePocketColors';
 
@@ -107,7 +107,7 @@ function PocketSector({ pocket, halfWidthTurns }: PocketSectorProps): ReactEleme
       <SvgText
         y={-RADIUS.labelBaseline}
         textAnchor="middle"
-        fontFamily={FONTS.bold}
+        {...SVG_BOLD_FONT}
         fontSize={8.6}
         fill={OBJECT_COLORS.white}
       >

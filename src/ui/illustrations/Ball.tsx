@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Ellipse, G, Path, Text } from 'react-native-svg';
 import { OBJECT_COLORS, type ObjectColorName, getObjectTextColor } from '../theme/colors';
-import { FONTS } from '../theme/typography';
+import { SVG_BOLD_FONT } from '../theme/typography';
 import { type ShapePlacement, getShapeTransform } from './shapeGeometry';
 
 interface BallAppearance {
@@ -29,7 +29,7 @@ export function BallShape({
         <Text
           y={16}
           textAnchor="middle"
-          fontFamily={FONTS.bold}
+          {...SVG_BOLD_FONT}
           fontSize={46}
           fill={getObjectTextColor(color)}
         >

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 import { DURATIONS_MS, useAnimatedNumber } from '../motion/useAnimatedNumber';
 import { OBJECT_COLORS, type ObjectColorName, getObjectTextColor } from '../theme/colors';
-import { FONTS } from '../theme/typography';
+import { SVG_BOLD_FONT } from '../theme/typography';
 import { getSectorPath } from './shapeGeometry';
 
 /** Sector colors, by sector index. */
@@ -64,7 +64,7 @@ export function Spinner({ sectors, size, needleTurns = 0.13 }: SpinnerProps): Re
                   x={LABEL_RADIUS * Math.sin(middleAngle)}
                   y={3.5 - LABEL_RADIUS * Math.cos(middleAngle)}
                   textAnchor="middle"
-                  fontFamily={FONTS.bold}
+                  {...SVG_BOLD_FONT}
                   fontSize={10}
                   fill={getObjectTextColor(color)}
                 >

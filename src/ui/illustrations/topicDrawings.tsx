@@ -1,7 +1,7 @@
 import { range } from 'd3-array';
 import { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import { OBJECT_COLORS, getObjectTextColor } from '../theme/colors';
-import { FONTS } from '../theme/typography';
+import { FONTS, SVG_BOLD_FONT } from '../theme/typography';
 
 const { amber, blue, darkIndigo, indigo, ink, orange, teal, white } = OBJECT_COLORS;
 
@@ -40,7 +40,7 @@ export const TOPIC_DRAWINGS = {
         x={12.5}
         y={18.5}
         textAnchor="middle"
-        fontFamily={FONTS.bold}
+        {...SVG_BOLD_FONT}
         fontSize={17}
         fill={getObjectTextColor(color)}
       >

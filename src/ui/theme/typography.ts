@@ -7,6 +7,9 @@ export const FONTS = {
   monospace: 'JetBrainsMono-Medium',
 };
 
+/** For Svg text. Without the weight, iOS substitutes the family's regular face. */
+export const SVG_BOLD_FONT = { fontFamily: FONTS.bold, fontWeight: '700' };
+
 export const TEXT_PRESETS = {
   hero: { fontFamily: FONTS.display, fontSize: 38, lineHeight: 44 },
   display: { fontFamily: FONTS.display, fontSize: 30, lineHeight: 36 },
