@@ -1,20 +1,31 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import {
+  type NativeStackNavigationOptions,
+  createNativeStackNavigator,
+} from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { LAB_NAMES } from '../experiments/labSetup';
+import { CalculatorScreen } from '../features/calculator/CalculatorScreen';
 import { ChallengeListScreen } from '../features/challenges/ChallengeListScreen';
 import { ChallengeScreen } from '../features/challenges/ChallengeScreen';
 import { GlossaryScreen } from '../features/glossary/GlossaryScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
+import { LabListScreen } from '../features/labs/LabListScreen';
+import { RandomVariationScreen } from '../features/labs/randomVariation/RandomVariationScreen';
+import { RunResultScreen } from '../features/labs/result/RunResultScreen';
+import { RouletteScreen } from '../features/labs/roulette/RouletteScreen';
+import { LabSetupScreen } from '../features/labs/setup/LabSetupScreen';
+import { StepThroughScreen } from '../features/labs/stepThrough/StepThroughScreen';
+import { StreakResultScreen } from '../features/labs/streaks/StreakResultScreen';
+import { StreakSetupScreen } from '../features/labs/streaks/StreakSetupScreen';
 import { LessonListScreen } from '../features/lessons/LessonListScreen';
 import { LessonScreen } from '../features/lessons/LessonScreen';
+import { ReviewScreen } from '../features/review/ReviewScreen';
+import type { RouteParams } from '../navigation/routes';
 import { type Colors, DARK_COLORS, LIGHT_COLORS, useIsDarkTheme } from '../ui/theme/colors';
 import { FONTS } from '../ui/theme/typography';
-import { CALCULATOR_SCREENS } from './routes/calculatorScreens';
-import { LAB_SCREENS } from './routes/labScreens';
-import { REVIEW_SCREENS } from './routes/reviewScreens';
-import { ROULETTE_SCREENS } from './routes/rouletteScreens';
-import { Stack } from './routes/Stack';
-import { STEP_THROUGH_SCREENS } from './routes/stepThroughScreens';
+
+const Stack = createNativeStackNavigator<RouteParams>();
 
 const SCREEN_OPTIONS: NativeStackNavigationOptions = {
   headerBackButtonDisplayMode: 'minimal',
@@ -55,11 +66,44 @@ export function RootStack(): ReactElement {
           options={{ title: 'Challenges' }}
         />
         <Stack.Screen name="Challenge" component={ChallengeScreen} />
-        {LAB_SCREENS}
-        {STEP_THROUGH_SCREENS}
-        {ROULETTE_SCREENS}
-        {CALCULATOR_SCREENS}
-        {REVIEW_SCREENS}
+        <Stack.Screen name="LabList" component={LabListScreen} options={{ title: 'Labs' }} />
+        <Stack.Screen
+          name="LabSetup"
+          component={LabSetupScreen}
+          options={({ route }) => ({ title: LAB_NAMES[route.params.setup.labType] })}
+        />
+        <Stack.Screen name="RunResult" component={RunResultScreen} options={{ title: 'Result' }} />
+        <Stack.Screen
+          name="StepThrough"
+          component={StepThroughScreen}
+          options={({ route }) => ({ title: LAB_NAMES[route.params.setup.labType] })}
+        />
+        <Stack.Screen
+          name="Roulette"
+          component={RouletteScreen}
+          options={{ title: 'Roulette Model' }}
+        />
+        <Stack.Screen
+          name="StreakLab"
+          component={StreakSetupScreen}
+          options={{ title: 'Streak Lab' }}
+        />
+        <Stack.Screen
+          name="StreakResult"
+          component={StreakResultScreen}
+          options={{ title: 'Streak Lab result' }}
+        />
+        <Stack.Screen
+          name="RandomVariation"
+          component={RandomVariationScreen}
+          options={{ title: 'Random variation' }}
+        />
+        <Stack.Screen
+          name="Calculator"
+          component={CalculatorScreen}
+          options={{ title: 'Calculator' }}
+        />
+        <Stack.Screen name="Review" component={ReviewScreen} options={{ title: 'Review' }} />
       </Stack.Navigator>
     </NavigationContainer>
   );

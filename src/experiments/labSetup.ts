@@ -28,5 +28,5 @@ export const LAB_NAMES: Record<LabType, string> = {
   cards: 'Card draws',
   ballBag: 'Ball bag',
   weighted: 'Weighted outcomes',
-  roulette: 'Roulette model',
+  roulette: 'Roulette Model',
 };

@@ -44,7 +44,7 @@ function ModePanel<Mode extends CalculatorMode>({
 }
 
 export function CalculatorScreen({ navigation }: ScreenProps<'Calculator'>): ReactElement {
-  const { isWide, hasLargeText } = useWindowClass();
+  const { isWide } = useWindowClass();
   const [mode, setMode] = useState<CalculatorMode>('basic');
   const [inputs, setInputs] = useState(INITIAL_INPUTS);
   const lesson = findLesson(LESSON_IDS[mode]);
@@ -56,7 +56,7 @@ export function CalculatorScreen({ navigation }: ScreenProps<'Calculator'>): Rea
         options={MODE_OPTIONS}
         selectedValue={mode}
         onSelect={setMode}
-        columnCount={isWide || hasLargeText ? undefined : 4}
+        columnCount={isWide ? undefined : 4}
       />
       <ModePanel
         mode={mode}

@@ -12,6 +12,8 @@ import { ChartLabel, useChartLabelMetrics } from './ChartLabel';
 
 const LABEL_INTERVALS = [1, 2, 5, 10, 20, 25, 50];
 const MAX_BAR_WIDTH = 56;
+/** In a narrower slot the gap is under a pixel wide, which draws a moiré pattern. */
+const MIN_SLOT_WIDTH_WITH_GAP = 5;
 const MIN_VISIBLE_BAR_HEIGHT = 1.5;
 
 export interface ChartColumn {
@@ -63,7 +65,10 @@ export function ColumnChart({
       ? getWidestLabelWidth(yTicks.map(tick => tick.label)) + SPACING.md * displayScale
       : 0;
   const slotWidth = (width - yAxisWidth) / columns.length;
-  const barWidth = Math.min(slotWidth * 0.8, MAX_BAR_WIDTH * displayScale);
+  const barWidth =
+    slotWidth < MIN_SLOT_WIDTH_WITH_GAP
+      ? slotWidth
+      : Math.min(slotWidth * 0.8, MAX_BAR_WIDTH * displayScale);
 
   const labelWidth = getWidestLabelWidth(columns.map(column => column.label)) + SPACING.xs;
   const labelInterval =

@@ -25,7 +25,7 @@ interface EventPickerProps {
 export function EventPicker({ params, onChange }: EventPickerProps): ReactElement {
   // Each kind keeps its last event, so that a look at another kind loses no custom pockets.
   const [paramsByKind, setParamsByKind] = useState<Partial<Record<EventKind, RouletteParams>>>({});
-  const { isTablet, hasLargeText } = useWindowClass();
+  const { isTablet } = useWindowClass();
   const kind = KIND_BY_EVENT[params.event];
 
   function changeEvent(nextParams: RouletteParams): void {
@@ -54,7 +54,7 @@ export function EventPicker({ params, onChange }: EventPickerProps): ReactElemen
         options={EVENT_KIND_OPTIONS}
         selectedValue={kind}
         onSelect={selectKind}
-        columnCount={isTablet && !hasLargeText ? 4 : undefined}
+        columnCount={isTablet ? 4 : undefined}
       />
       <EventChoice params={params} onChange={changeEvent} />
     </Card>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { DEFAULT_ROULETTE_PARAMS, type RouletteParams } from '../../../experiments/labs/roulette';
 import { formatInteger } from '../../../format/formatNumber';
 import { parseSampleSize } from '../../../format/parseNumber';
-import type { SpinPreset } from '../../../navigation/rouletteRoutes';
+import type { SpinPreset } from '../../../navigation/routes';
 import { describeEvent } from './describeEvent';
 
 const DEFAULT_PRESET: SpinPreset = { params: DEFAULT_ROULETTE_PARAMS, sampleSize: 1_000 };
