@@ -81,7 +81,8 @@ export function createStreakJob(
 
   return {
     totalTrialCount: v.parse(sampleSizeSchema, request.sampleSize),
-    chunkSize: getChunkSize(experiment),
+    // Recording a spin and tracking its run costs more than sampling it.
+    chunkSize: getChunkSize(experiment) / 2,
     advance,
     getResult,
   };
