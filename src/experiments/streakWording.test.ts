@@ -27,8 +27,8 @@ test.each([
   [18, 1000, 12, 'No. A run of 12 or more appears in 8.56%'],
   [18, 1000, 13, 'Yes, but it happens. A run of 13 or more appears in 4.25%'],
   [18, 1000, 6, 'It is unusually short. The longest run is 6 or less in 3.41%'],
-  [1, 10, 0, 'No. The event never occurs in 76.03%'],
-  [18, 10, 0, 'Yes, but it happens. The event never occurs in 0.13%'],
+  [1, 10, 0, 'No. The event is absent from 76.03%'],
+  [18, 10, 0, 'Yes, but it happens. The event is absent from 0.13%'],
   [36, 10, 10, 'No. A run of 10 or more appears in 76.03%'],
 ])(
   'with %i pockets and %i spins, describes a longest run of %i',

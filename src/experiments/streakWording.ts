@@ -48,7 +48,7 @@ export function describeRunRarity(analysis: StreakAnalysis): string {
   const lengthText = formatInteger(longestRun);
   if (longestRun === 0) {
     const verdict = lowerBound === 0 ? 'No.' : 'Yes, but it happens.';
-    return `${verdict} The event never occurs in ${atMostText} of sequences this long.`;
+    return `${verdict} The event is absent from ${atMostText} of sequences this long.`;
   }
   if (longestRun < lowerBound) {
     return `It is unusually short. The longest run is ${lengthText} or less in ${atMostText} of sequences this long.`;

@@ -134,6 +134,11 @@ test.each([
     ],
   ],
   [
+    'the values of the combinations for one color',
+    createBallBagSetup({ red: 7, blue: 3 }, { drawCount: 6, event: SAME_COLOR_EVENT }),
+    ['C(7, 6) ÷ C(10, 6) = 7/210 = 1/30'],
+  ],
+  [
     'a long sum with an ellipsis',
     createBallBagSetup(FULL_BAG, { drawCount: 20, comparison: 'atMost', count: 6 }),
     ['P(k) = C(50, k) × C(250, 20 − k) ÷ C(300, 20)', 'P(0) + P(1) + … + P(6) ≈ 0.9680'],
@@ -167,6 +172,19 @@ test.each([
   expect(explanation).toContain(
     `Every trial gives 1 to 3 red balls, so the event is ${adjective}.`,
   );
+});
+
+test.each([
+  [{ red: 3, blue: 2 }, 'You draw from 5 balls, including 3 red balls.'],
+  [{ red: 0, blue: 2 }, 'You draw from 2 balls, and there are no red balls.'],
+  [{ red: 3, blue: 0 }, 'You draw from 3 red balls.'],
+  [{ red: 1, blue: 2 }, 'Every trial gives 0 or 1 red ball'],
+])('describes two draws from %j with "%s"', (ballCounts, expected) => {
+  const setup = createBallBagSetup(ballCounts, { drawCount: 2, count: 2 });
+
+  const [{ explanation }] = createExperiment(setup).describeWorking();
+
+  expect(explanation).toContain(expected);
 });
 
 test('defines C(n, r) once', () => {

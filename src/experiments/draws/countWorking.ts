@@ -85,9 +85,18 @@ function describeTerms(problem: CountProblem, terms: readonly CountTerm[]): Work
   }));
 }
 
-function describeItems({ draws, itemNoun, targetNoun }: CountProblem): string {
+function formatItems({ draws, itemNoun, targetNoun }: CountProblem): string {
   const targets = formatTargets(draws.targetCount, targetNoun);
-  const contents = `You draw from ${formatCount(draws.itemCount, itemNoun)}, including ${targets}`;
+  if (draws.targetCount === draws.itemCount) {
+    return targets;
+  }
+  const conjunction = draws.targetCount === 0 ? 'and there are' : 'including';
+  return `${formatCount(draws.itemCount, itemNoun)}, ${conjunction} ${targets}`;
+}
+
+function describeItems(problem: CountProblem): string {
+  const { draws, itemNoun } = problem;
+  const contents = `You draw from ${formatItems(problem)}`;
   if (draws.drawCount === 1) {
     return `${contents}.`;
   }
@@ -97,7 +106,11 @@ function describeItems({ draws, itemNoun, targetNoun }: CountProblem): string {
 
 function describeLimits({ targetNoun }: CountProblem, terms: readonly CountTerm[]): string {
   const maxTargets = formatTargets(terms[terms.length - 1].count, targetNoun);
-  return `Every trial gives ${terms.length === 1 ? maxTargets : `${terms[0].count} to ${maxTargets}`}`;
+  if (terms.length === 1) {
+    return `Every trial gives ${maxTargets}`;
+  }
+  const conjunction = terms.length === 2 ? 'or' : 'to';
+  return `Every trial gives ${terms[0].count} ${conjunction} ${maxTargets}`;
 }
 
 function explainTerm({ draws, targetNoun }: CountProblem, count: number): string {

@@ -1,7 +1,7 @@
-import { countPermutations } from '../../probability/combinatorics';
+import { countCombinations, countPermutations } from '../../probability/combinatorics';
 import { calculateComplement, createRatio, type Ratio } from '../../probability/ratio';
 import { formatAllDraws } from '../draws/countEventWording';
-import { formatCountExpression } from '../draws/countFormula';
+import { formatCountExpression, MAX_EXPANDED_DRAW_COUNT } from '../draws/countFormula';
 import { drawItems, formatDraws, type Draws } from '../draws/draws';
 import { describeSum } from '../draws/termWorking';
 import { sumProbabilities, type Experiment, type Sampler, type WorkingStep } from '../experiment';
@@ -41,16 +41,19 @@ export function createSameColorExperiment(balls: readonly BallGroup[], draws: Dr
   };
 }
 
+/** Unreduced, with the counts that formatCountExpression writes for the same draws. */
 function calculateColorProbability(
   colorCount: number,
   ballCount: number,
   { drawCount, withReplacement }: Draws,
 ): Ratio {
-  const countSequences = (itemCount: number): bigint =>
+  const countSelections =
+    drawCount <= MAX_EXPANDED_DRAW_COUNT ? countPermutations : countCombinations;
+  const countOutcomes = (itemCount: number): bigint =>
     withReplacement
       ? BigInt(itemCount) ** BigInt(drawCount)
-      : countPermutations(itemCount, drawCount);
-  return createRatio(countSequences(colorCount), countSequences(ballCount));
+      : countSelections(itemCount, drawCount);
+  return createRatio(countOutcomes(colorCount), countOutcomes(ballCount));
 }
 
 /** The balls of a colour have adjacent indexes, so a draw matches the first if it is in that range. */
