@@ -61,7 +61,7 @@ function RunResult({
       <TwoPane
         start={
           <>
-            <RunningProportionCard run={run} />
+            <RunningProportionCard run={run} theoretical={analysis.theoretical} />
             {isWide && workingCard}
           </>
         }

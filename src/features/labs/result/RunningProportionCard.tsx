@@ -1,3 +1,4 @@
+import type Fraction from 'fraction.js';
 import { type ReactElement, useMemo } from 'react';
 import type { ExperimentRun } from '../../../experiments/experimentRun';
 import { LegendItem } from '../../../ui/charts/LegendItem';
@@ -8,7 +9,15 @@ import { AppText } from '../../../ui/text/AppText';
 import { describeCheckpoint, describeUsualRange } from './resultWording';
 import { calculateRunningProportion } from './runningProportion';
 
-export function RunningProportionCard({ run }: { run: ExperimentRun }): ReactElement {
+interface RunningProportionCardProps {
+  run: ExperimentRun;
+  theoretical: Fraction;
+}
+
+export function RunningProportionCard({
+  run,
+  theoretical,
+}: RunningProportionCardProps): ReactElement {
   const { checkpoints, points, usualRanges, axes } = useMemo(
     () => calculateRunningProportion(run),
     [run],
@@ -51,7 +60,7 @@ export function RunningProportionCard({ run }: { run: ExperimentRun }): ReactEle
         swatch="area"
       />
       <AppText preset="caption" color="textMuted">
-        {describeUsualRange(run)} Touch and hold the chart to read any point.
+        {describeUsualRange(run, theoretical)} Touch and hold the chart to read any point.
       </AppText>
     </Card>
   );

@@ -49,7 +49,16 @@ test.each([
 ])('%i successes in 100 fair trials reads "%s"', (successes, verdict) => {
   const run = { sampleSize: 100, successes, config: { theoreticalP: 0.5 } };
 
-  expect(describeUsualRange(run)).toContain(`between 40% and 60%. ${verdict}`);
+  expect(describeUsualRange(run, new Fraction(1, 2))).toContain(`between 40% and 60%. ${verdict}`);
+});
+
+test.each([
+  [0, 'Every run ends on 0%'],
+  [1, 'Every run ends on 100%'],
+])('a theoretical value of %i reads "%s"', (theoreticalP, expectedText) => {
+  const run = { sampleSize: 100, successes: 100 * theoreticalP, config: { theoreticalP } };
+
+  expect(describeUsualRange(run, new Fraction(theoreticalP))).toContain(expectedText);
 });
 
 test('a checkpoint is rounded half up from its counts', () => {

@@ -42,7 +42,13 @@ export function describeExtremeResult(
   return null;
 }
 
-export function describeUsualRange({ sampleSize, successes, config }: ExperimentRun): string {
+export function describeUsualRange(
+  { sampleSize, successes, config }: ExperimentRun,
+  theoretical: Fraction,
+): string {
+  if (theoretical.equals(0) || theoretical.equals(1)) {
+    return `Every run ends on ${formatPercentage(theoretical)}, whatever its size.`;
+  }
   const { minCount, maxCount } = calculateUsualRange(sampleSize, config.theoreticalP);
   const [minText, maxText] = [minCount, maxCount].map(count =>
     formatPercentage(createRatio(count, sampleSize)),
