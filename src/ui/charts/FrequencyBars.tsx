@@ -1,10 +1,11 @@
 import { max } from 'd3-array';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useMeasuredWidth } from '../layout/useMeasuredWidth';
 import { AppText } from '../text/AppText';
 import { SPACING } from '../theme/dimensions';
 import { useDisplayScale } from '../theme/displayScale';
+import { useFontScale } from '../theme/fontScale';
 import { FrequencyBar } from './FrequencyBar';
 
 const CHARACTER_WIDTH = 8;
@@ -28,7 +29,7 @@ interface FrequencyBarsProps {
 /** Horizontal bars, for a few outcomes with labels of any length. */
 export function FrequencyBars({ description, bars }: FrequencyBarsProps): ReactElement {
   const { width, onLayout } = useMeasuredWidth();
-  const textScale = useWindowDimensions().fontScale * useDisplayScale();
+  const textScale = useFontScale() * useDisplayScale();
 
   function getColumnWidth(texts: readonly string[]): number {
     return ((max(texts, text => text.length) ?? 0) + 0.5) * CHARACTER_WIDTH * textScale;

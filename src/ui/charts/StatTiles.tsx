@@ -1,6 +1,6 @@
 import { max } from 'd3-array';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../controls/Touchable';
 import { useMeasuredWidth } from '../layout/useMeasuredWidth';
 import { useWindowClass } from '../layout/useWindowClass';
@@ -8,6 +8,7 @@ import { AppText } from '../text/AppText';
 import { useColors } from '../theme/colors';
 import { RADII, SPACING } from '../theme/dimensions';
 import { useDisplayScale } from '../theme/displayScale';
+import { useFontScale } from '../theme/fontScale';
 import { TONES, type Tone } from '../theme/tones';
 
 const CHARACTER_WIDTH_EM = 0.64;
@@ -27,7 +28,7 @@ export interface StatTile {
 /** A row of large numbers. It becomes a stack when a value would be too small in a row. */
 export function StatTiles({ tiles }: { tiles: readonly StatTile[] }): ReactElement {
   const { width, onLayout } = useMeasuredWidth();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { isNarrow, isWide, hasLargeText } = useWindowClass();
   const displayScale = useDisplayScale();
 
