@@ -4,6 +4,7 @@ import Svg, { G } from 'react-native-svg';
 import {
   CARD_RANKS,
   CARD_SUITS,
+  type Card,
   type CardTarget,
   DECK,
   getCardTargetNoun,
@@ -22,11 +23,24 @@ const CELL_HEIGHT = 152;
 const GRID_WIDTH = CELL_WIDTH * CARD_RANKS.length;
 const GRID_HEIGHT = CELL_HEIGHT * CARD_SUITS.length;
 
+function renderCard(card: Card): ReactElement {
+  return (
+    <PlayingCardShape
+      key={`${card.rank}-${card.suit}`}
+      {...getCardAppearance(card)}
+      x={(CARD_RANKS.indexOf(card.rank) + 0.5) * CELL_WIDTH}
+      y={(CARD_SUITS.indexOf(card.suit) + 0.5) * CELL_HEIGHT}
+      size={100}
+    />
+  );
+}
+
 /** All 52 cards, with those that do not count dimmed. */
 export function DeckDiagram({ target }: { target: CardTarget }): ReactElement {
   const { width, onLayout } = useMeasuredWidth();
-  const targetCount = DECK.filter(card => matchesCardTarget(card, target)).length;
-  const description = `${targetCount} of the ${DECK.length} cards are ${getCardTargetNoun(target).plural}`;
+  const targetCards = DECK.filter(card => matchesCardTarget(card, target));
+  const otherCards = DECK.filter(card => !matchesCardTarget(card, target));
+  const description = `${targetCards.length} of the ${DECK.length} cards are ${getCardTargetNoun(target).plural}`;
   return (
     <AccessibleImage description={description} style={styles.diagram} onLayout={onLayout}>
       <Svg
@@ -34,16 +48,9 @@ export function DeckDiagram({ target }: { target: CardTarget }): ReactElement {
         height={(width * GRID_HEIGHT) / GRID_WIDTH}
         viewBox={`0 0 ${GRID_WIDTH} ${GRID_HEIGHT}`}
       >
-        {DECK.map((card, index) => (
-          <G key={index} opacity={matchesCardTarget(card, target) ? 1 : 0.28}>
-            <PlayingCardShape
-              {...getCardAppearance(card)}
-              x={(CARD_RANKS.indexOf(card.rank) + 0.5) * CELL_WIDTH}
-              y={(CARD_SUITS.indexOf(card.suit) + 0.5) * CELL_HEIGHT}
-              size={100}
-            />
-          </G>
-        ))}
+        {targetCards.map(renderCard)}
+        {/* One group: Android allocates a full-size bitmap for each group that has an opacity. */}
+        <G opacity={0.28}>{otherCards.map(renderCard)}</G>
       </Svg>
       <AppText preset="label" align="center">
         {description}
