@@ -1,6 +1,6 @@
 import { renderAsync, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
+import { clearAnnouncements, listAnnouncements } from '../../test/announcements';
 import { pressSystemBack } from '../../test/pressSystemBack';
 import { openHomeTile, pressButton, renderApp } from '../../test/renderApp';
 import { executeSql, saveSampleRecords, seedStorage } from '../../test/seedStorage';
@@ -131,12 +131,12 @@ describe('a failed write', () => {
   });
 
   test('is announced once, although two screens are mounted', async () => {
-    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    clearAnnouncements();
 
     await deleteRunWithFault(failCalls(/^END/));
     await screen.findByRole('alert');
 
-    expect(announce.mock.calls).toEqual([['Run deleted'], ['Your changes could not be saved.']]);
+    expect(listAnnouncements()).toEqual(['Run deleted', 'Your changes could not be saved.']);
   });
 
   test('keeps its banner on another screen', async () => {

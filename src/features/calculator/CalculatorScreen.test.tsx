@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { listAnnouncements } from '../../../test/announcements';
 import {
   enterText,
   openHomeTile,
@@ -79,11 +79,7 @@ test('announces the answer', async () => {
 
   await enterText('Chance of A', '1/4');
 
-  await waitFor(() =>
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      'A does not happen: 3/4, 75%',
-    ),
-  );
+  await waitFor(() => expect(listAnnouncements().at(-1)).toBe('A does not happen: 3/4, 75%'));
 });
 
 describe('a binomial calculation with 1,000 trials', () => {

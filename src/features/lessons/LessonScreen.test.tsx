@@ -1,5 +1,5 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { listAnnouncements } from '../../../test/announcements';
 import { getCorrectChoice, getIncorrectChoice, openLessonStep } from '../../../test/openLessonStep';
 import { openHomeTile, pressButton, restartApp, selectOption } from '../../../test/renderApp';
 import { findGlossaryTerm } from '../../content/glossary';
@@ -47,9 +47,7 @@ describe('a check', () => {
 
     await selectOption(getCorrectChoice(step));
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      `Correct. ${step.explanation}`,
-    );
+    expect(listAnnouncements().at(-1)).toBe(`Correct. ${step.explanation}`);
   });
 
   test('keeps an answer when the app closes straight after it', async () => {

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState } from 'react-native';
+import { AppState } from 'react-native';
 
+import { listAnnouncements } from '../../../test/announcements';
 import { createTestRun } from '../../../test/createTestRun';
 import { createTestServices } from '../../../test/createTestServices';
 import { createTestStreak } from '../../../test/createTestStreak';
@@ -183,7 +184,7 @@ describe('deleting a run', () => {
   });
 
   test('is announced', () => {
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Run deleted');
+    expect(listAnnouncements().at(-1)).toBe('Run deleted');
   });
 
   test('can be undone', async () => {

@@ -2,7 +2,8 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 export function announceMessage(message: string): void {
-  AccessibilityInfo.announceForAccessibility(message);
+  // Unqueued, a message cuts off VoiceOver's echo of a key, or the message before it.
+  AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
 }
 
 /** Has the screen reader speak `message` whenever it appears or changes. */

@@ -1,5 +1,5 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { listAnnouncements } from '../../../../test/announcements';
 import { createTestRun } from '../../../../test/createTestRun';
 import { createTestServices } from '../../../../test/createTestServices';
 import { openLab, runLab } from '../../../../test/labActions';
@@ -82,7 +82,7 @@ describe('content', () => {
   test('announces the result', async () => {
     const run = await openSavedRun({ setup: BOTH_RED, sampleSize: 100 });
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect(listAnnouncements().at(-1)).toBe(
       `Both red: observed ${run.successes}%, theoretical 30%`,
     );
   });
