@@ -12,8 +12,12 @@ interface SignedRatio extends Ratio {
   readonly s?: bigint;
 }
 
+// Cached because BigInt exponentiation would be most of the cost of formatting on Hermes.
+const powersOfTen: bigint[] = [];
+
 function getPowerOfTen(exponent: number): bigint {
-  return 10n ** BigInt(exponent);
+  powersOfTen[exponent] ??= 10n ** BigInt(exponent);
+  return powersOfTen[exponent];
 }
 
 /** Returns value × 10^placeCount, rounded half up. */

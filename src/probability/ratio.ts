@@ -1,5 +1,8 @@
 import Fraction from 'fraction.js';
 
+const FLOAT_DECIMAL_PLACES = 30;
+const FLOAT_SCALE = 10n ** BigInt(FLOAT_DECIMAL_PLACES);
+
 /**
  * A non-negative n/d that need not be in lowest terms; a non-negative Fraction is one too.
  * Long results stay in this form because a gcd at 30,000 bits takes 700 ms on Hermes.
@@ -22,7 +25,7 @@ export function calculateComplement({ n, d }: Ratio): Ratio {
  * above 10^308, and is wrong from 2^63 on Hermes 0.12.
  */
 export function convertToNumber({ n, d }: Ratio): number {
-  return Number(`${(n * 10n ** 30n) / d}e-30`);
+  return Number(`${(n * FLOAT_SCALE) / d}e-${FLOAT_DECIMAL_PLACES}`);
 }
 
 export function sumFractions(fractions: readonly Fraction[]): Fraction {

@@ -1,4 +1,4 @@
-import Fraction from 'fraction.js';
+import type Fraction from 'fraction.js';
 
 import { formatDecimal, formatFraction, formatNumber } from '../../../format/formatNumber';
 import { normalizeNumberText } from '../../../format/normalizeNumberText';
@@ -16,10 +16,10 @@ export function detectNotation(...texts: string[]): Notation {
 
 /** Returns null if `value` has no short exact form. */
 export function formatExactValue(value: Ratio, notation: Notation): string | null {
-  const scaledNumerator = value.n * EXACT_SCALE;
-  return notation === 'decimal' && scaledNumerator % value.d === 0n
-    ? formatNumber(new Fraction(scaledNumerator / value.d, EXACT_SCALE), MAX_EXACT_PLACES)
-    : formatFraction(value);
+  const magnitude = { n: value.n, d: value.d };
+  return notation === 'decimal' && (value.n * EXACT_SCALE) % value.d === 0n
+    ? formatNumber(magnitude, MAX_EXACT_PLACES)
+    : formatFraction(magnitude);
 }
 
 /** Formats a term of a formula. It is always exact, however long, so that "=" stays true. */
