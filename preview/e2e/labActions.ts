@@ -35,12 +35,9 @@ export async function fillBag(page: Page) {
 export async function suspendNextRun(page: Page) {
   await page.evaluate(() => {
     const scheduleTimer = window.setTimeout;
-    let timeSliceCount = 0;
     Object.assign(window, {
       setTimeout: (handler: () => void, delayMs?: number) =>
-        handler.name === 'runTimeSlice' && ++timeSliceCount === 2
-          ? 0
-          : scheduleTimer(handler, delayMs),
+        handler.name === 'runTimeSlice' ? 0 : scheduleTimer(handler, delayMs),
     });
   });
 }

@@ -16,7 +16,7 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-/** By default a chunk takes a whole time slice, so the job needs three timers. */
+/** By default a chunk takes a whole time slice, so the job needs three slices. */
 function createTestJob({ result = 'result', chunkDurationMs = 10 } = {}) {
   return {
     totalTrialCount: 250,
@@ -66,10 +66,14 @@ test('advances by chunkSize, then by the remainder', () => {
   expect(job.advance.mock.calls).toEqual([[100], [100], [50]]);
 });
 
+test('finishes a job that fits one time slice without a timer', () => {
+  const { finishedResults } = startRun(() => createTestJob({ chunkDurationMs: 1 }));
+
+  expect(finishedResults).toEqual(['result']);
+});
+
 test('reports progress after a time slice', () => {
   const { actor } = startRun();
-
-  jest.advanceTimersToNextTimer();
 
   expect(actor.getSnapshot()).toMatchObject({
     value: 'running',
@@ -80,14 +84,11 @@ test('reports progress after a time slice', () => {
 test('runs several short chunks in one time slice', () => {
   const { actor } = startRun(() => createTestJob({ chunkDurationMs: 5 }));
 
-  jest.advanceTimersToNextTimer();
-
   expect(actor.getSnapshot().context.completedTrialCount).toBe(200);
 });
 
 test('cancel discards the partial run', () => {
   const { actor } = startRun();
-  jest.advanceTimersToNextTimer();
 
   actor.send({ type: 'cancel' });
   jest.runAllTimers();
@@ -101,7 +102,6 @@ test.each([
 ])('%s mid-run simulates no further chunk', (_description, interruptRun) => {
   const job = createTestJob();
   const { actor } = startRun(() => job);
-  jest.advanceTimersToNextTimer();
 
   interruptRun(actor);
   jest.runAllTimers();
@@ -119,12 +119,11 @@ test('a cancel sent from a progress update simulates no further chunk', () => {
 
   jest.runAllTimers();
 
-  expect(job.advance).toHaveBeenCalledTimes(1);
+  expect(job.advance).toHaveBeenCalledTimes(2);
 });
 
 test('cancel followed at once by start finishes only the second run', () => {
   const { actor, finishedResults } = startRun();
-  jest.advanceTimersToNextTimer();
 
   actor.send({ type: 'cancel' });
   startSecondRun(actor);
@@ -148,7 +147,7 @@ test('a start after done clears the previous progress and result', () => {
 
   startSecondRun(actor);
 
-  expect(actor.getSnapshot().context).toMatchObject({ completedTrialCount: 0, result: null });
+  expect(actor.getSnapshot().context).toMatchObject({ completedTrialCount: 100, result: null });
 });
 
 test('a cancel after done keeps the result', () => {

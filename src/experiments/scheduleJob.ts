@@ -13,13 +13,16 @@ interface JobObserver<Result> {
   onError(error: unknown): void;
 }
 
-/** Runs `job` in time slices, yielding to the event loop before each. Returns a cancel function. */
+/**
+ * Runs `job` in time slices, yielding to the event loop between them, and returns a cancel function.
+ * The first slice runs before this returns, so that a short job waits for no timer.
+ */
 export function scheduleJob<Result>(
   job: ChunkedJob<Result>,
   observer: JobObserver<Result>,
 ): () => void {
   let completedTrialCount = 0;
-  let timer = setTimeout(runTimeSlice, 0);
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
   function advanceUntil(deadline: number): void {
     do {
@@ -44,5 +47,6 @@ export function scheduleJob<Result>(
     }
   }
 
+  runTimeSlice();
   return () => clearTimeout(timer);
 }

@@ -4,6 +4,10 @@ import { createTrialStepper } from './trialStepper';
 
 jest.useFakeTimers();
 
+// Every reading of the clock is past the time slice's deadline, so each slice runs one chunk.
+let elapsedMs = 0;
+jest.spyOn(performance, 'now').mockImplementation(() => (elapsedMs += 20));
+
 function createDieStepper() {
   const states = [];
   const experiment = createExperiment({ labType: 'die', params: { faces: [6] } });
@@ -18,7 +22,7 @@ function createDieStepper() {
 
 test.each([
   ['one trial', [1], [1]],
-  ['every request made while trials are pending', [1000, 1, 10], [1011]],
+  ['every request made while trials are pending', [20_000, 1, 10], [20_011]],
   ['at most MAX_SAMPLE_SIZE trials', [99_999, 1000, 1], [100_000]],
 ])('simulates %s', (_name, trialCounts, expectedSampleSizes) => {
   const { stepper, states } = createDieStepper();
@@ -32,7 +36,7 @@ test.each([
 test('reports nothing after cancelPendingTrials', () => {
   const { stepper, states } = createDieStepper();
 
-  stepper.addTrials(10);
+  stepper.addTrials(20_000);
   stepper.cancelPendingTrials();
   jest.runAllTimers();
 
