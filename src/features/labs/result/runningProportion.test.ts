@@ -57,6 +57,12 @@ test.each([
   expect(axes.xTicks.map(({ label }) => label)).toEqual(expectedLabels);
 });
 
+test('the y axis of a rare event is fine enough to separate its lines', () => {
+  const { axes } = calculateRunningProportion(createBinaryRun('1/649740', 1_000, '1/100000'));
+
+  expect(axes.yTicks.at(-1).label).toBe('0.001%');
+});
+
 test('the line ends at the observed proportion', () => {
   const run = createBinaryRun('3/10', 10_000);
 

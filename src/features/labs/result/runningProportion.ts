@@ -8,9 +8,9 @@ import type { ChartBand } from '../../../ui/charts/LineChartFrame';
 import type { ChartAxes, ChartPoint, ChartTick } from '../../../ui/charts/lineChartLayout';
 
 const Y_TICK_COUNT = 4;
-/** Keeps ticks at least 0.01% apart, the precision with which a percentage near 100% is printed. */
-const MIN_Y_SPAN = 0.0004;
-const TICK_DENOMINATOR = 1_000_000;
+/** From this proportion up, a percentage is printed in steps of 0.01%. Below it, in finer ones. */
+const PERCENTAGE_STEP = 1e-4;
+const TICK_DENOMINATOR = 1e8;
 
 interface RunningProportion {
   checkpoints: Checkpoint[];
@@ -55,9 +55,12 @@ export function calculateRunningProportion(run: ExperimentRun): RunningProportio
 /** Round percentages from 0% to 100% that enclose `proportions`. */
 function createPercentageTicks(proportions: readonly number[]): ChartTick[] {
   const [lowest, highest] = [Math.min(...proportions), Math.max(...proportions)];
-  const start = Math.min(lowest, 1 - MIN_Y_SPAN);
+  // Ticks must be far enough apart to print differently.
+  const minSpan =
+    Y_TICK_COUNT * (highest < PERCENTAGE_STEP ? 1 / TICK_DENOMINATOR : PERCENTAGE_STEP);
+  const start = Math.min(lowest, 1 - minSpan);
   const [minY, maxY] =
-    lowest === highest ? [0, 1] : nice(start, Math.max(highest, start + MIN_Y_SPAN), Y_TICK_COUNT);
+    lowest === highest ? [0, 1] : nice(start, Math.max(highest, start + minSpan), Y_TICK_COUNT);
   return ticks(minY, maxY, Y_TICK_COUNT).map(value => ({
     value,
     label: formatPercentage(createRatio(Math.round(value * TICK_DENOMINATOR), TICK_DENOMINATOR)),

@@ -56,6 +56,15 @@ test('hides the theoretical value and the expected counts at first', async () =>
   expect(screen.queryAllByLabelText(/16\.67%|expected/)).toHaveLength(0);
 });
 
+test.each([
+  ['Binary trials', /50%/],
+  ['Roulette Model', /18 of 37/],
+])('%s does not state the hidden value in its setup', async (labName, valueText) => {
+  await openStepThrough(labName);
+
+  expect(screen.queryByText(valueText)).toBeNull();
+});
+
 test('reveals the theoretical value and the expected counts on a tap', async () => {
   await openStepThrough('One die');
 

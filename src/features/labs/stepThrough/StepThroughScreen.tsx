@@ -33,6 +33,8 @@ export function StepThroughScreen({ navigation, route }: ScreenProps<'StepThroug
   const [isTheoreticalVisible, setIsTheoreticalVisible] = useState(false);
   const estimate = estimateFraction === null ? null : new Fraction(estimateFraction);
   const { tally } = state;
+  // The description of these two setups states the theoretical value.
+  const isSetupHidden = !isTheoreticalVisible && ['binary', 'roulette'].includes(setup.labType);
 
   function revealTheoretical(): void {
     setIsTheoreticalVisible(true);
@@ -55,7 +57,10 @@ export function StepThroughScreen({ navigation, route }: ScreenProps<'StepThroug
         <StepControls sampleSize={tally.sampleSize} onAddTrials={addTrials} onFinish={finishRun} />
       }
     >
-      <ScreenHeadline title={experiment.eventLabel} subtitle={experiment.setupDescription} />
+      <ScreenHeadline
+        title={experiment.eventLabel}
+        subtitle={isSetupHidden ? experiment.estimatePrompt : experiment.setupDescription}
+      />
       <TwoPane
         start={
           <>
@@ -67,6 +72,7 @@ export function StepThroughScreen({ navigation, route }: ScreenProps<'StepThroug
               trialCount={tally.sampleSize}
               onRevealTheoretical={isTheoreticalVisible ? undefined : revealTheoretical}
             />
+            {setup.labType === 'roulette' && <IndependenceNote />}
           </>
         }
         end={
@@ -78,7 +84,6 @@ export function StepThroughScreen({ navigation, route }: ScreenProps<'StepThroug
           />
         }
       />
-      {setup.labType === 'roulette' && <IndependenceNote />}
     </Screen>
   );
 }
