@@ -3,6 +3,7 @@ import * as v from 'valibot';
 
 import { arbitraryLabSetup, PROPERTY_OPTIONS } from '../../test/arbitraryLabSetup';
 import { createTestRun } from '../../test/createTestRun';
+import { createTestStreak } from '../../test/createTestStreak';
 import { createRouletteSetup } from '../../test/labSetups';
 import { LIMIT_SETUPS, LONGEST_ESTIMATE } from '../../test/limitSetups';
 import { analyzeRun } from './analyzeRun';
@@ -62,6 +63,8 @@ test('analyzeRun gives the exact distance from observed to theoretical', () => {
 
 test.each([
   ['counts that do not sum to sampleSize', { counts: [1, 1, 1, 1, 1, 1] }],
+  ['fewer counts than outcomes', { counts: [100] }],
+  ['more counts than outcomes', { counts: [100, 0, 0, 0, 0, 0, 0] }],
   ['a fractional count', { counts: [0.5, 99.5, 0, 0, 0, 0] }],
   ['too few checkpoints', { checkpoints: [0], successes: 0 }],
   ['successes that differ from the last checkpoint', { successes: 99 }],
@@ -69,9 +72,39 @@ test.each([
   ['an observedP that is not a number', { observedP: '0.5' }],
   ['a createdAt that Date cannot parse', { createdAt: '2026-03-14T10:00:00.000+01' }],
   [
+    'params that the lab rejects',
+    { config: { labType: 'die', params: { faces: [7] }, eventLabel: '', theoreticalP: 0 } },
+  ],
+  [
     'an unknown labType',
     { config: { labType: 'coin', params: {}, eventLabel: '', theoreticalP: 0 } },
   ],
 ])('experimentRunSchema rejects %s', (_description, overrides) => {
   expect(v.is(experimentRunSchema, { ...createTestRun(), ...overrides })).toBe(false);
+});
+
+test.each([
+  ['accepts spins that end with the longest run', 200, 395, true],
+  ['rejects spins that end inside the longest run', 200, 396, false],
+  ['rejects spins that start inside the longest run', 200, 199, false],
+  ['rejects spins that start inside a page', 201, 300, false],
+])('experimentRunSchema %s', (_description, startIndex, longestRunStartIndex, expected) => {
+  const { run } = createTestStreak();
+  const spins = { startIndex, encodedPockets: '1'.repeat(200) };
+  const streak = { ...run.streak, spins, longestRunStartIndex };
+
+  expect(v.is(experimentRunSchema, { ...run, longestRun: 5, streak })).toBe(expected);
+});
+
+test('experimentRunSchema rejects a streak without a longestRun', () => {
+  expect(v.is(experimentRunSchema, { ...createTestStreak().run, longestRun: undefined })).toBe(
+    false,
+  );
+});
+
+test('analyzeRun ignores pockets stored beside a named roulette event', () => {
+  const run = createTestRun({ setup: createRouletteSetup('red') });
+  const config = { ...run.config, params: { event: 'red', pockets: null } };
+
+  expect(analyzeRun({ ...run, config }).theoretical.toFraction()).toBe('18/37');
 });

@@ -2,8 +2,10 @@ import * as v from 'valibot';
 
 import { MAX_SAMPLE_SIZE, MIN_SAMPLE_SIZE } from '../format/parseNumber';
 import { countCheckpoints } from './checkpoints';
+import { countOutcomes } from './countOutcomes';
 import { labSetupSchema, type LabSetup } from './labSetup';
 import { probabilityTextSchema } from './probabilityText';
+import { containsLongestRun } from './streakPages';
 import { streakSchema } from './streakSchema';
 import { createIntegerArraySchema, createIntegerSchema, proportionSchema } from './validation';
 
@@ -62,11 +64,20 @@ export const experimentRunSchema = v.pipe(
     'counts must sum to sampleSize',
   ),
   v.check(
+    ({ counts, config }) => counts.length === countOutcomes(config),
+    'counts must have one element for each outcome',
+  ),
+  v.check(
     ({ checkpoints, sampleSize, successes }) =>
       checkpoints.length === countCheckpoints(sampleSize) &&
       checkpoints[checkpoints.length - 1] === successes &&
       successes <= sampleSize,
     'checkpoints must match sampleSize and end at successes',
+  ),
+  v.check(
+    ({ streak, longestRun }) =>
+      streak === undefined || (longestRun !== undefined && containsLongestRun(streak, longestRun)),
+    'streak.spins must contain longestRun',
   ),
 );
 

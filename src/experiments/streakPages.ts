@@ -1,5 +1,6 @@
-import type { SpinSequence } from './streakSchema';
+import type { SpinSequence, Streak } from './streakSchema';
 
+/** Part of the storage format: a stored run holds whole pages. */
 export const SPINS_PER_PAGE = 200;
 
 /** An inclusive range. Page 0 starts at the first spin of the run. */
@@ -31,4 +32,16 @@ export function slicePages(
       endIndex - spins.startIndex,
     ),
   };
+}
+
+/** Whether the spins start on a page boundary and hold the whole of the longest run. */
+export function containsLongestRun(
+  { spins, longestRunStartIndex }: Streak,
+  longestRun: number,
+): boolean {
+  return (
+    spins.startIndex % SPINS_PER_PAGE === 0 &&
+    spins.startIndex <= longestRunStartIndex &&
+    longestRunStartIndex + longestRun <= spins.startIndex + spins.encodedPockets.length
+  );
 }

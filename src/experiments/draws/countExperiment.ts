@@ -40,13 +40,10 @@ export function createCountExperiment<Item extends { isTarget: boolean }>(
     withReplacement,
   };
   const distribution = calculateTargetDistribution(draws);
-  const maxCount = withReplacement
-    ? drawCount
-    : Math.min(drawCount, Math.max(targets.length, MAX_IMPOSSIBLE_OUTCOME));
   return {
     ...describeCountEvent(event, drawCount, targetNoun),
     setupDescription: `${options.itemsDescription} · ${formatDraws(draws)}`,
-    outcomes: range(maxCount + 1).map(count => ({
+    outcomes: range(getMaxTargetCount(draws, targets.length) + 1).map(count => ({
       label: formatCount(count, targetNoun),
       probability: createRatio(distribution.numerators[count], distribution.denominator),
       isSuccess: matchesComparison(count, event.comparison, event.count),
@@ -61,6 +58,16 @@ export function createCountExperiment<Item extends { isTarget: boolean }>(
     describeWorking: () =>
       describeCountWorking({ draws, distribution, event, itemNoun, targetNoun }),
   };
+}
+
+/** The number of targets in the last outcome. Part of the storage format. */
+export function getMaxTargetCount(
+  { drawCount, withReplacement }: Draws,
+  targetCount: number,
+): number {
+  return withReplacement
+    ? drawCount
+    : Math.min(drawCount, Math.max(targetCount, MAX_IMPOSSIBLE_OUTCOME));
 }
 
 /**

@@ -50,3 +50,9 @@ test('the counting formulas match an enumeration of every five-card selection', 
     ),
   );
 });
+
+test('the order of the patterns is that of the released storage format', () => {
+  expect(CARD_PATTERNS.join(' ')).toBe(
+    'onePair twoPairs triple sequence sameSuit tripleAndPair quadruple sameSuitSequence none',
+  );
+});

@@ -41,9 +41,16 @@ export type RouletteParams = v.InferOutput<typeof rouletteParamsSchema>;
 
 export const DEFAULT_ROULETTE_PARAMS: RouletteParams = { event: 'red' };
 
+// Tests `event`, because validation leaves a stored config's unknown keys in place.
+function hasChosenPockets(
+  params: RouletteParams,
+): params is Extract<RouletteParams, { pockets: number[] }> {
+  return params.event === 'single' || params.event === 'custom';
+}
+
 /** The pockets that count as a success, in ascending order. */
 export function getEventPockets(params: RouletteParams): readonly number[] {
-  return 'pockets' in params
+  return hasChosenPockets(params)
     ? POCKETS.filter(pocket => params.pockets.includes(pocket))
     : POCKET_GROUPS[params.event].pockets;
 }
@@ -52,8 +59,9 @@ export function createRouletteExperiment(params: RouletteParams): Experiment {
   const pockets = getEventPockets(params);
   const samplePocket = createUniformSampler(POCKET_COUNT);
   return {
-    eventLabel:
-      'pockets' in params ? formatPocketsLabel(pockets) : POCKET_GROUPS[params.event].label,
+    eventLabel: hasChosenPockets(params)
+      ? formatPocketsLabel(pockets)
+      : POCKET_GROUPS[params.event].label,
     setupDescription: `${pockets.length} of ${POCKET_COUNT} pockets`,
     estimatePrompt: `How often will a spin stop on ${pockets.length === 1 ? pockets[0] : 'one of these pockets'}?`,
     outcomes: POCKETS.map(pocket => ({
