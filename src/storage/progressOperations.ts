@@ -1,8 +1,11 @@
 import { generateUuid } from '../experiments/generateUuid';
-import type { AppState, ChallengeAttempt, LessonProgress } from './records';
+import {
+  APP_STATE_ROW_ID,
+  type AppState,
+  type ChallengeAttempt,
+  type LessonProgress,
+} from './records';
 import type { UserData } from './userData';
-
-const APP_STATE_ROW_ID = 'appState';
 
 const INITIAL_APP_STATE: AppState = {
   lastLessonId: null,
@@ -52,7 +55,7 @@ export function createProgressOperations(
   }
 
   function updateAppState(changes: Partial<AppState>): void {
-    userData.tables.appState.setRecord(APP_STATE_ROW_ID, { ...getAppState(), ...changes });
+    userData.tables.appState.setRecord({ ...getAppState(), ...changes });
   }
 
   function getLessonProgress(lessonId: string): LessonProgress | undefined {
@@ -61,7 +64,7 @@ export function createProgressOperations(
 
   function updateLessonProgress(lessonId: string, changes: Partial<LessonProgress>): void {
     const progress = getLessonProgress(lessonId);
-    userData.tables.lessonProgress.setRecord(lessonId, {
+    userData.tables.lessonProgress.setRecord({
       ...(progress ?? LESSON_START),
       lessonId,
       status: progress?.status === 'completed' ? 'completed' : 'in_progress',
@@ -103,7 +106,7 @@ export function createProgressOperations(
     saveChallengeAttempt({ challengeId, score, total }) {
       const id = generateUuid(services.generateRandomNumber);
       const createdAt = services.getCurrentTime().toISOString();
-      userData.tables.challengeAttempts.setRecord(id, { id, challengeId, score, total, createdAt });
+      userData.tables.challengeAttempts.setRecord({ id, challengeId, score, total, createdAt });
     },
 
     markEducationNoticeSeen() {

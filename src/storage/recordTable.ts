@@ -17,6 +17,7 @@ export class RecordTable<StoredRecord> {
     private readonly store: Store,
     private readonly tableId: TableId,
     private readonly schema: v.GenericSchema<unknown, StoredRecord>,
+    private readonly getRowId: (record: StoredRecord) => string,
     private readonly onChange: (change: RowChange) => void,
   ) {}
 
@@ -58,8 +59,9 @@ export class RecordTable<StoredRecord> {
   }
 
   /** Throws for an invalid record, which the next launch would otherwise skip. */
-  setRecord(rowId: string, record: StoredRecord): void {
+  setRecord(record: StoredRecord): void {
     v.assert(this.schema, record);
+    const rowId = this.getRowId(record);
     const json = JSON.stringify(record);
     this.store.setCell(this.tableId, rowId, RECORD_CELL_ID, json);
     this.recordCache.set(rowId, record);
@@ -76,7 +78,12 @@ export class RecordTable<StoredRecord> {
 
   private parseRecord(rowId: string, json: string): StoredRecord | null {
     try {
-      return v.parse(this.schema, JSON.parse(json));
+      const record = v.parse(this.schema, JSON.parse(json));
+      // Such a record would be listed, but could not be opened or deleted by its id.
+      if (this.getRowId(record) !== rowId) {
+        throw new Error(`The record's id (${this.getRowId(record)}) differs from rowId (${rowId})`);
+      }
+      return record;
     } catch (error) {
       logger.warn(`Skipped invalid record ${this.tableId}/${rowId}:`, error);
       return null;

@@ -31,6 +31,8 @@ export const challengeAttemptSchema = v.pipe(
   v.check(({ score, total }) => score <= total, 'score exceeds total'),
 );
 
+export const APP_STATE_ROW_ID = 'appState';
+
 export const appStateSchema = v.object({
   lastLessonId: v.nullable(v.string()),
   lastStepIndex: v.nullable(countSchema),

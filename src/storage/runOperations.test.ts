@@ -186,6 +186,14 @@ describe('with MAX_RUN_COUNT stored runs', () => {
     expect(storage.getRunSaveStatus(run.id)).toBe('historyFull');
   });
 
+  test('a new run stays readable', () => {
+    expect(storage.getRun(run.id)).toBe(run);
+  });
+
+  test('a new run displaces no stored run', () => {
+    expect(storage.listRuns().map(({ id }) => id)).toEqual(storedRunIds);
+  });
+
   test('a retry stores the new run once another is deleted', async () => {
     storage.deleteRun(storedRunIds[0]);
 

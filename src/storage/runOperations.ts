@@ -41,7 +41,7 @@ export function createRunOperations(userData: UserData): RunOperations {
       userData.notifyListeners();
     } else {
       rejectedRuns.delete(run.id);
-      runs.setRecord(run.id, run);
+      runs.setRecord(run);
     }
   }
 
@@ -70,7 +70,7 @@ export function createRunOperations(userData: UserData): RunOperations {
       const run = tables.deletedRuns.find(({ id }) => id === runId);
       if (run !== undefined) {
         tables.deletedRuns = tables.deletedRuns.filter(({ id }) => id !== runId);
-        tables.runs.setRecord(runId, run);
+        tables.runs.setRecord(run);
       }
     },
 

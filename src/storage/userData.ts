@@ -4,6 +4,7 @@ import { experimentRunSchema, type ExperimentRun } from '../experiments/experime
 import type { Connection } from './connection';
 import type { RowChange } from './persister';
 import {
+  APP_STATE_ROW_ID,
   appStateSchema,
   challengeAttemptSchema,
   lessonProgressSchema,
@@ -66,15 +67,28 @@ export class UserData {
       this.notifyListeners();
     };
     return {
-      runs: new RecordTable(store, 'runs', experimentRunSchema, onChange),
-      lessonProgress: new RecordTable(store, 'lessonProgress', lessonProgressSchema, onChange),
+      runs: new RecordTable(store, 'runs', experimentRunSchema, run => run.id, onChange),
+      lessonProgress: new RecordTable(
+        store,
+        'lessonProgress',
+        lessonProgressSchema,
+        progress => progress.lessonId,
+        onChange,
+      ),
       challengeAttempts: new RecordTable(
         store,
         'challengeAttempts',
         challengeAttemptSchema,
+        attempt => attempt.id,
         onChange,
       ),
-      appState: new RecordTable(store, 'appState', appStateSchema, onChange),
+      appState: new RecordTable(
+        store,
+        'appState',
+        appStateSchema,
+        () => APP_STATE_ROW_ID,
+        onChange,
+      ),
       rejectedRuns: new Map(),
       deletedRuns: [],
     };

@@ -8,7 +8,7 @@ export type WriteStatus = 'saving' | 'saved' | 'failed';
 export interface WriteFailure {
   operation: 'save' | 'reset';
   cause: FailureCause;
-  /** Consecutive failed attempts. */
+  /** Consecutive failed attempts at this operation. */
   attemptCount: number;
 }
 
@@ -72,25 +72,30 @@ export class WriteQueue {
   private async attemptWrite(): Promise<void> {
     this.isFlushQueued = false;
     this.isWriting = true;
+    // Whatever is enqueued during this write belongs to the next flush.
+    const resetCount = this.requestedResetCount;
     try {
-      await this.writePendingChanges();
+      await this.writePendingChanges(resetCount);
       this.failure = null;
     } catch (error) {
-      const operation = this.completedResetCount < this.requestedResetCount ? 'reset' : 'save';
+      const operation = this.completedResetCount < resetCount ? 'reset' : 'save';
       logger.error(`Storage ${operation} failed:`, error);
-      this.failure = {
-        operation,
-        cause: getFailureCause(error),
-        attemptCount: (this.failure?.attemptCount ?? 0) + 1,
-      };
+      // A reset requested since then supersedes the write that failed.
+      if (resetCount === this.requestedResetCount) {
+        const earlierAttemptCount =
+          this.failure?.operation === operation ? this.failure.attemptCount : 0;
+        this.failure = {
+          operation,
+          cause: getFailureCause(error),
+          attemptCount: earlierAttemptCount + 1,
+        };
+      }
     }
     this.isWriting = false;
     this.onStatusChange();
   }
 
-  private async writePendingChanges(): Promise<void> {
-    // Whatever is enqueued during the awaits below belongs to the next flush.
-    const resetCount = this.requestedResetCount;
+  private async writePendingChanges(resetCount: number): Promise<void> {
     const batch = new Map(this.pendingChanges);
 
     if (this.completedResetCount < resetCount) {
