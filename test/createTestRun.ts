@@ -8,7 +8,8 @@ export function createTestRun({
   setup = { labType: 'die', params: { faces: [6] } },
   estimate = '1/5',
   sampleSize = 100,
-  createdAt = '2026-03-14T10:00:00.000Z',
+  // Local time, so that the date is that of createTestServices in every time zone.
+  createdAt = '2026-03-14T10:00',
   seed = 1,
 } = {}) {
   const job = createLabJob(

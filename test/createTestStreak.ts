@@ -9,7 +9,7 @@ export function createTestStreak({
 } = {}) {
   const job = createStreakJob(
     { params, sampleSize },
-    { generateRandomNumber, getCurrentTime: () => new Date('2026-03-14T10:00:00.000Z') },
+    { generateRandomNumber, getCurrentTime: () => new Date('2026-03-14T10:00') },
   );
   job.advance(sampleSize);
   return job.getResult();
