@@ -1,7 +1,7 @@
 import * as v from 'valibot';
+import { sampleSizeSchema } from '../experiments/experimentRun';
 import { labSetupSchema } from '../experiments/labSetup';
 import { createIntegerSchema } from '../experiments/validation';
-import { MAX_SAMPLE_SIZE, MIN_SAMPLE_SIZE } from '../format/parseNumber';
 import { idSchema, textSchema } from './fieldSchemas';
 import { illustrationNameSchema } from './figureSchema';
 import { stepSchema } from './stepSchema';
@@ -12,7 +12,7 @@ const relatedLabSchema = v.variant('type', [
   v.strictObject({
     type: v.literal('lab'),
     setup: labSetupSchema,
-    sampleSize: createIntegerSchema(MIN_SAMPLE_SIZE, MAX_SAMPLE_SIZE),
+    sampleSize: sampleSizeSchema,
   }),
   v.strictObject({ type: v.literal('streakLab') }),
 ]);

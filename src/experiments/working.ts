@@ -1,8 +1,7 @@
-import { formatDecimal, formatFraction } from '../format/formatNumber';
+import { formatDecimal, formatFraction, MAX_SHOWN_DENOMINATOR } from '../format/formatNumber';
 import type { Ratio } from '../probability/ratio';
 import type { WorkingStep } from './experiment';
 
-const MAX_DENOMINATOR_DIGIT_COUNT = 12;
 const COMBINATION_NOTE = 'C(n, r) counts the ways to choose r things from n.';
 
 /** Defines C(n, r) in the first step that uses it. */
@@ -15,7 +14,7 @@ export function explainNotation(steps: readonly WorkingStep[]): WorkingStep[] {
 
 /** The count over the total, "6/36"; null if the denominator is too long to show. */
 export function formatUnreducedFraction({ n, d }: Ratio): string | null {
-  return String(d).length <= MAX_DENOMINATOR_DIGIT_COUNT ? `${n}/${d}` : null;
+  return d <= MAX_SHOWN_DENOMINATOR ? `${n}/${d}` : null;
 }
 
 /** An intermediate line, left unreduced so that it can be added: "3/5 × 2/4 = 6/20". */

@@ -4,7 +4,8 @@ const DECIMAL_PLACES = 4;
 const SIGNIFICANT_DIGITS = 3;
 /** A probability below 10^-8 prints as an upper bound. */
 const MAX_LEADING_PLACES = 8;
-const MAX_DENOMINATOR = 999_999_999_999n;
+/** A fraction with a greater denominator is not shown. */
+export const MAX_SHOWN_DENOMINATOR = 999_999_999_999n;
 const MINUS_SIGN = '−';
 
 /** A Ratio, or a Fraction of either sign, which holds that sign in `s`. */
@@ -72,7 +73,7 @@ export function formatInteger(value: number | bigint): string {
 
 /** Lowest terms, "1/6" or "1"; null if that denominator has more than 12 digits. */
 export function formatFraction(value: Ratio): string | null {
-  const reduced = reduceRatio(value, MAX_DENOMINATOR);
+  const reduced = reduceRatio(value, MAX_SHOWN_DENOMINATOR);
   if (reduced === null) {
     return null;
   }

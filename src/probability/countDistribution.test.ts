@@ -3,11 +3,10 @@ import Fraction from 'fraction.js';
 import {
   calculateBinomialDistribution,
   calculateHypergeometricDistribution,
-  listProbabilities,
 } from './countDistribution';
 
-function listFractionTexts(distribution) {
-  return listProbabilities(distribution).map(probability => probability.toFraction());
+function listFractionTexts({ numerators, denominator }) {
+  return numerators.map(numerator => new Fraction(numerator, denominator).toFraction());
 }
 
 test.each([

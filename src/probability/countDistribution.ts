@@ -1,5 +1,3 @@
-import Fraction from 'fraction.js';
-
 import { countCombinations } from './combinatorics';
 import type { Ratio } from './ratio';
 
@@ -51,9 +49,4 @@ export function calculateHypergeometricDistribution({
     ),
     denominator: countCombinations(itemCount, drawCount),
   };
-}
-
-/** The probability of each success count, in lowest terms. */
-export function listProbabilities({ numerators, denominator }: CountDistribution): Fraction[] {
-  return numerators.map(numerator => new Fraction(numerator, denominator));
 }

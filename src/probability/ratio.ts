@@ -42,7 +42,7 @@ export function reduceRatio(ratio: Ratio, maxDenominator: bigint): Ratio | null 
   let previous: Ratio = { n: 1n, d: 0n };
   let current: Ratio = { n: ratio.n / ratio.d, d: 1n };
   while (divisor > 0n) {
-    // Hermes divides in time proportional to the quotient's length, so skip a hopeless division.
+    // Hermes divides in time proportional to the quotient's length, so bound the quotient first.
     if (dividend > divisor * maxDenominator) {
       return null;
     }
