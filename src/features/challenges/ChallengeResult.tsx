@@ -6,6 +6,7 @@ import { findLesson } from '../../content/lessons';
 import type { CheckStep } from '../../content/stepSchema';
 import { Button } from '../../ui/controls/Button';
 import { ButtonRow } from '../../ui/controls/ButtonRow';
+import { DoubleTapGuard } from '../../ui/controls/DoubleTapGuard';
 import { LinkCard } from '../../ui/controls/LinkCard';
 import { ScoreSummary } from '../../ui/course/ScoreSummary';
 import { Note } from '../../ui/feedback/Note';
@@ -44,10 +45,12 @@ export function ChallengeResult({
   const total = questions.length;
   const lesson = findLesson(lessonId);
   const footer = (
-    <ButtonRow>
-      <Button label="Try again" variant="secondary" flexGrow={1} onPress={onRetry} />
-      <Button label="Done" flexGrow={2} onPress={onDone} />
-    </ButtonRow>
+    <DoubleTapGuard>
+      <ButtonRow>
+        <Button label="Try again" variant="secondary" flexGrow={1} onPress={onRetry} />
+        <Button label="Done" flexGrow={2} onPress={onDone} />
+      </ButtonRow>
+    </DoubleTapGuard>
   );
 
   return (

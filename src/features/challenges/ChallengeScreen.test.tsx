@@ -1,12 +1,17 @@
 import { screen } from '@testing-library/react-native';
+import { advanceTime } from '../../../test/advanceTime';
 import { getCorrectChoice, getIncorrectChoice } from '../../../test/openLessonStep';
 import { pressSystemBack } from '../../../test/pressSystemBack';
 import { openHomeTile, pressButton, renderApp, selectOption } from '../../../test/renderApp';
 import { getChallenges } from '../../content/challenges';
 import { findLesson } from '../../content/lessons';
 import { openStorage } from '../../storage/appStorage';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../ui/controls/DoubleTapGuard';
 
 const [{ id: challengeId, topic, lessonId, questions }] = getChallenges();
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 async function openChallenge() {
   const services = await renderApp();
@@ -16,11 +21,16 @@ async function openChallenge() {
 }
 
 /** Answers the first `score` questions correctly and the rest incorrectly. */
-async function finishChallenge(score) {
+async function answerQuestions(score) {
   for (const [index, question] of questions.entries()) {
     await selectOption(index < score ? getCorrectChoice(question) : getIncorrectChoice(question));
     await pressButton(/^(Next|See my score)$/);
   }
+}
+
+async function finishChallenge(score) {
+  await answerQuestions(score);
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
 }
 
 test('explains each answer', async () => {
@@ -38,6 +48,18 @@ test('shows the score at the end', async () => {
 
   expect(screen.getByLabelText('3 of 5 correct')).toBeOnTheScreen();
 });
+
+test.each(['Try again', 'Done'])(
+  'keeps the score on screen when the second tap of a double tap hits %s',
+  async buttonName => {
+    await openChallenge();
+    await answerQuestions(3);
+
+    await pressButton(buttonName);
+
+    expect(screen.getByLabelText('3 of 5 correct')).toBeOnTheScreen();
+  },
+);
 
 test('recaps only the missed questions', async () => {
   await openChallenge();

@@ -1,10 +1,11 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { getLessons } from '../../content/lessons';
 import type { Lesson } from '../../content/lessonSchema';
 import type { ScreenProps } from '../../navigation/routes';
 import { useLessonProgress } from '../../storage/hooks';
 import { Button } from '../../ui/controls/Button';
+import { DoubleTapGuard } from '../../ui/controls/DoubleTapGuard';
 import { LinkCard } from '../../ui/controls/LinkCard';
 import { ScoreSummary } from '../../ui/course/ScoreSummary';
 import { Screen } from '../../ui/layout/Screen';
@@ -16,7 +17,9 @@ interface LessonCompletionProps {
 }
 
 export function LessonCompletion({ lesson, navigation }: LessonCompletionProps): ReactElement {
-  const score = useLessonProgress(lesson.id)?.checkCorrect ?? 0;
+  const progress = useLessonProgress(lesson.id);
+  // Read once: the lesson can be restarted from a screen higher in the stack.
+  const [score] = useState(progress?.checkCorrect ?? 0);
   const checkCount = lesson.steps.filter(step => step.type === 'check').length;
   const nextLesson = getLessons().find(({ order }) => order === lesson.order + 1);
 
@@ -35,7 +38,11 @@ export function LessonCompletion({ lesson, navigation }: LessonCompletionProps):
 
   return (
     <Screen
-      footer={<Button label="Try the related lab" icon={FlaskConical} onPress={openRelatedLab} />}
+      footer={
+        <DoubleTapGuard>
+          <Button label="Try the related lab" icon={FlaskConical} onPress={openRelatedLab} />
+        </DoubleTapGuard>
+      }
     >
       <ScoreSummary
         title="Lesson completed"

@@ -1,16 +1,23 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { advanceTime } from '../../../test/advanceTime';
 import { listAnnouncements } from '../../../test/announcements';
 import { getCorrectChoice, getIncorrectChoice, openLessonStep } from '../../../test/openLessonStep';
+import { pressSystemBack } from '../../../test/pressSystemBack';
 import { openHomeTile, pressButton, restartApp, selectOption } from '../../../test/renderApp';
+import { findChallenge } from '../../content/challenges';
 import { findGlossaryTerm } from '../../content/glossary';
 import { getLessons } from '../../content/lessons';
 import { parseGlossaryLinks } from '../../content/parseGlossaryLinks';
 import { createExperiment } from '../../experiments/createExperiment';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../ui/controls/DoubleTapGuard';
 
 const isCheck = step => step.type === 'check';
 const findLink = step => parseGlossaryLinks(step.body).find(segment => segment.termId);
 
-async function finishLesson(lesson = getLessons()[2]) {
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+async function finishLastStep(lesson = getLessons()[2]) {
   const { step, services } = await openLessonStep(
     candidate => candidate === lesson.steps.at(-1),
     lesson,
@@ -22,6 +29,12 @@ async function finishLesson(lesson = getLessons()[2]) {
     await pressButton(/^Show \w+ line$/);
   }
   await pressButton('Finish');
+  return services;
+}
+
+async function finishLesson(lesson?) {
+  const services = await finishLastStep(lesson);
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
   return services;
 }
 
@@ -108,6 +121,31 @@ describe('completion', () => {
     expect(screen.getByLabelText('1 of 3 correct')).toBeOnTheScreen();
   });
 
+  test('stays on screen when the second tap of a double tap hits its footer', async () => {
+    await finishLastStep();
+
+    await pressButton('Try the related lab');
+
+    expect(screen.getByLabelText('1 of 3 correct')).toBeOnTheScreen();
+  });
+
+  test('keeps its score when the lesson is restarted higher in the stack', async () => {
+    await finishLesson();
+    await pressButton(/^Take the challenge/);
+    for (const question of findChallenge(getLessons()[2].id).questions) {
+      await selectOption(getCorrectChoice(question));
+      await pressButton(/^(Next|See my score)$/);
+    }
+    await pressButton(/^Related lesson/);
+    await pressButton('Restart lesson');
+    await pressButton('Restart');
+
+    await pressSystemBack();
+    await pressSystemBack();
+
+    expect(screen.getByLabelText('1 of 3 correct')).toBeOnTheScreen();
+  });
+
   test('opens the next lesson', async () => {
     await finishLesson();
 
@@ -153,6 +191,6 @@ describe('completion', () => {
 
     await pressButton('Try the related lab');
 
-    expect(screen.getByText(/Every spin is independent/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Run 1,000 spins' })).toBeOnTheScreen();
   });
 });

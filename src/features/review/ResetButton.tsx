@@ -1,9 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { Button } from '../../ui/controls/Button';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../ui/controls/DoubleTapGuard';
 import { Dialog } from '../../ui/feedback/Dialog';
-
-const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 /** Calls `onReset` only after confirmation. */
 export function ResetButton({ onReset }: { onReset: () => void }): ReactElement {
@@ -14,7 +13,7 @@ export function ResetButton({ onReset }: { onReset: () => void }): ReactElement 
     if (dialogState !== 'requested') {
       return undefined;
     }
-    const timeoutId = setTimeout(() => setDialogState('open'), DOUBLE_TAP_TIMEOUT_MS);
+    const timeoutId = setTimeout(() => setDialogState('open'), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timeoutId);
   }, [dialogState]);
 

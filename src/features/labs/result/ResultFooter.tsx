@@ -7,10 +7,10 @@ import { useRunSaveStatus, useStorage } from '../../../storage/hooks';
 import { MAX_RUN_COUNT } from '../../../storage/runOperations';
 import { Button } from '../../../ui/controls/Button';
 import { ButtonRow } from '../../../ui/controls/ButtonRow';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../ui/controls/DoubleTapGuard';
 import { Banner } from '../../../ui/feedback/Banner';
 import { useWindowClass } from '../../../ui/layout/useWindowClass';
 
-const DOUBLE_TAP_INTERVAL_MS = 350;
 const HISTORY_FULL_MESSAGE = `History is full at ${formatInteger(MAX_RUN_COUNT)} runs, so this run is not saved. Delete some in Review to make room.`;
 
 interface ResultFooterProps {
