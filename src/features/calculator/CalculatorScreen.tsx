@@ -2,7 +2,7 @@ import { type ComponentType, type ReactElement, useState } from 'react';
 import { findLesson } from '../../content/lessons';
 import type { ScreenProps } from '../../navigation/routes';
 import { ChipGroup } from '../../ui/controls/ChipGroup';
-import { LinkCard } from '../../ui/controls/LinkCard';
+import { LessonLinkCard } from '../../ui/course/LessonLinkCard';
 import { Screen } from '../../ui/layout/Screen';
 import { useWindowClass } from '../../ui/layout/useWindowClass';
 import {
@@ -66,10 +66,8 @@ export function CalculatorScreen({ navigation }: ScreenProps<'Calculator'>): Rea
         }
       />
       {lesson && (
-        <LinkCard
-          illustration={lesson.illustration}
-          caption="Related lesson"
-          title={lesson.title}
+        <LessonLinkCard
+          lesson={lesson}
           onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
         />
       )}

@@ -3,6 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { getChallenges } from '../../content/challenges';
 import { findLesson } from '../../content/lessons';
 import type { ScreenProps } from '../../navigation/routes';
+import { useAttemptedChallengeCount } from '../../storage/courseCounts';
 import { useBestAttemptByChallengeId } from '../../storage/hooks';
 import type { ChallengeAttempt } from '../../storage/records';
 import { CourseProgress } from '../../ui/course/CourseProgress';
@@ -24,11 +25,11 @@ function getBadge(bestAttempt: ChallengeAttempt | undefined): ComponentProps<typ
 export function ChallengeListScreen({ navigation }: ScreenProps<'ChallengeList'>): ReactElement {
   const challenges = getChallenges();
   const bestAttempts = useBestAttemptByChallengeId();
-  const completedCount = challenges.filter(({ id }) => bestAttempts.has(id)).length;
+  const attemptedCount = useAttemptedChallengeCount();
 
   return (
     <Screen>
-      <CourseProgress completedCount={completedCount} totalCount={challenges.length} />
+      <CourseProgress completedCount={attemptedCount} totalCount={challenges.length} />
       <SectionHeading title="Each topic goes from easy to hard" />
       <ListCard>
         {challenges.map(({ id, topic, lessonId, questions }) => (

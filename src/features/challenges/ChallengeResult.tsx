@@ -7,7 +7,7 @@ import type { CheckStep } from '../../content/stepSchema';
 import { Button } from '../../ui/controls/Button';
 import { ButtonRow } from '../../ui/controls/ButtonRow';
 import { DoubleTapGuard } from '../../ui/controls/DoubleTapGuard';
-import { LinkCard } from '../../ui/controls/LinkCard';
+import { LessonLinkCard } from '../../ui/course/LessonLinkCard';
 import { ScoreSummary } from '../../ui/course/ScoreSummary';
 import { Note } from '../../ui/feedback/Note';
 import { Figure } from '../../ui/figures/Figure';
@@ -56,14 +56,7 @@ export function ChallengeResult({
   return (
     <Screen footer={footer}>
       <ScoreSummary {...describeScore(score, total)} score={score} total={total} />
-      {lesson && (
-        <LinkCard
-          illustration={lesson.illustration}
-          caption="Related lesson"
-          title={`${lesson.order}. ${lesson.title}`}
-          onPress={onOpenLesson}
-        />
-      )}
+      {lesson && <LessonLinkCard lesson={lesson} onPress={onOpenLesson} />}
       {score < total && <SectionHeading title="What you missed" />}
       {questions.map((question, index) =>
         answerIndexes[index] === question.correctIndex ? null : (

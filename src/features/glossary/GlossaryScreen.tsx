@@ -4,8 +4,8 @@ import { type GlossaryTerm, getGlossaryTerms } from '../../content/glossary';
 import { findLesson } from '../../content/lessons';
 import { searchGlossary } from '../../content/searchGlossary';
 import type { ScreenProps } from '../../navigation/routes';
-import { LinkCard } from '../../ui/controls/LinkCard';
 import { ListRow } from '../../ui/controls/ListRow';
+import { LessonLinkCard } from '../../ui/course/LessonLinkCard';
 import { TermSheet } from '../../ui/course/TermSheet';
 import { StatusMessage } from '../../ui/feedback/StatusMessage';
 import { useAnnouncement } from '../../ui/feedback/useAnnouncement';
@@ -67,12 +67,7 @@ export function GlossaryScreen({ navigation }: ScreenProps<'Glossary'>): ReactEl
       {selectedTerm && (
         <TermSheet term={selectedTerm} onClose={() => setSelectedTerm(undefined)}>
           {relatedLesson && (
-            <LinkCard
-              illustration={relatedLesson.illustration}
-              caption="Related lesson"
-              title={`${relatedLesson.order}. ${relatedLesson.title}`}
-              onPress={() => openLesson(relatedLesson.id)}
-            />
+            <LessonLinkCard lesson={relatedLesson} onPress={() => openLesson(relatedLesson.id)} />
           )}
         </TermSheet>
       )}

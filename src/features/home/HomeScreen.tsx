@@ -4,6 +4,7 @@ import { getGlossaryTerms } from '../../content/glossary';
 import { getLessons } from '../../content/lessons';
 import { formatInteger } from '../../format/formatNumber';
 import type { ScreenProps } from '../../navigation/routes';
+import { useCompletedLessonCount } from '../../storage/courseCounts';
 import { useAppState, useProgressByLessonId, useRunCount, useStorage } from '../../storage/hooks';
 import { Grid } from '../../ui/layout/Grid';
 import { Screen } from '../../ui/layout/Screen';
@@ -30,9 +31,7 @@ export function HomeScreen({ navigation: { navigate } }: ScreenProps<'Home'>): R
   const runCount = useRunCount();
 
   const lessons = getLessons();
-  const completedCount = lessons.filter(
-    ({ id }) => progressByLessonId.get(id)?.status === 'completed',
-  ).length;
+  const completedCount = useCompletedLessonCount();
   const target = getContinueTarget(lessons, progressByLessonId, lastLessonId);
   const phoneColumnCount = hasLargeText ? 1 : 2;
 

@@ -7,6 +7,7 @@ import { useLessonProgress } from '../../storage/hooks';
 import { Button } from '../../ui/controls/Button';
 import { DoubleTapGuard } from '../../ui/controls/DoubleTapGuard';
 import { LinkCard } from '../../ui/controls/LinkCard';
+import { LessonLinkCard } from '../../ui/course/LessonLinkCard';
 import { ScoreSummary } from '../../ui/course/ScoreSummary';
 import { Screen } from '../../ui/layout/Screen';
 import { KeyIdea } from './KeyIdea';
@@ -52,10 +53,9 @@ export function LessonCompletion({ lesson, navigation }: LessonCompletionProps):
       />
       <KeyIdea text={lesson.takeaway} />
       {nextLesson && (
-        <LinkCard
-          illustration={nextLesson.illustration}
+        <LessonLinkCard
+          lesson={nextLesson}
           caption="Next lesson"
-          title={`${nextLesson.order}. ${nextLesson.title}`}
           onPress={() => navigation.replace('Lesson', { lessonId: nextLesson.id })}
         />
       )}

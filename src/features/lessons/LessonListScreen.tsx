@@ -4,6 +4,7 @@ import { Fragment, type ReactElement } from 'react';
 import { getLessons } from '../../content/lessons';
 import type { Lesson } from '../../content/lessonSchema';
 import type { ScreenProps } from '../../navigation/routes';
+import { useCompletedLessonCount } from '../../storage/courseCounts';
 import { useProgressByLessonId } from '../../storage/hooks';
 import type { LessonProgress } from '../../storage/records';
 import { CourseProgress } from '../../ui/course/CourseProgress';
@@ -27,9 +28,7 @@ function formatDetail(lesson: Lesson, progress: LessonProgress | undefined): str
 export function LessonListScreen({ navigation }: ScreenProps<'LessonList'>): ReactElement {
   const lessons = getLessons();
   const progressByLessonId = useProgressByLessonId();
-  const completedCount = lessons.filter(
-    ({ id }) => progressByLessonId.get(id)?.status === 'completed',
-  ).length;
+  const completedCount = useCompletedLessonCount();
 
   return (
     <Screen>

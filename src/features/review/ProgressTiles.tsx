@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getChallenges } from '../../content/challenges';
 import { getLessons } from '../../content/lessons';
-import { useBestAttemptByChallengeId, useProgressByLessonId } from '../../storage/hooks';
+import { useAttemptedChallengeCount, useCompletedLessonCount } from '../../storage/courseCounts';
 import { Illustration } from '../../ui/illustrations/Illustration';
 import { Card } from '../../ui/layout/Card';
 import { Grid } from '../../ui/layout/Grid';
@@ -14,16 +14,10 @@ import { ProgressRing } from './ProgressRing';
 
 export function ProgressTiles(): ReactElement {
   const { isNarrow, hasLargeText } = useWindowClass();
-  const progressByLessonId = useProgressByLessonId();
-  const bestAttempts = useBestAttemptByChallengeId();
-
-  // Counted from the content, because stored progress can name a removed lesson or challenge.
   const lessons = getLessons();
   const challenges = getChallenges();
-  const completedCount = lessons.filter(
-    ({ id }) => progressByLessonId.get(id)?.status === 'completed',
-  ).length;
-  const attemptedCount = challenges.filter(({ id }) => bestAttempts.has(id)).length;
+  const completedCount = useCompletedLessonCount();
+  const attemptedCount = useAttemptedChallengeCount();
   const iconSize = isNarrow ? 32 : 48;
 
   return (

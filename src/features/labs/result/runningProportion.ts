@@ -3,7 +3,7 @@ import { type Checkpoint, getCheckpoints } from '../../../experiments/checkpoint
 import type { ExperimentRun } from '../../../experiments/experimentRun';
 import { formatInteger, formatPercentage } from '../../../format/formatNumber';
 import { createRatio } from '../../../probability/ratio';
-import { calculateUsualRange } from '../../../probability/usualRange';
+import { calculateUsualBand } from '../../../probability/usualBand';
 import type { ChartBand } from '../../../ui/charts/LineChartFrame';
 import type { ChartAxes, ChartPoint, ChartTick } from '../../../ui/charts/lineChartLayout';
 
@@ -29,17 +29,14 @@ export function calculateRunningProportion(run: ExperimentRun): RunningProportio
     x: Math.log10(trialCount),
     y: successCount / trialCount,
   }));
-  const usualRanges = checkpoints.map(({ trialCount }) => {
-    const { minCount, maxCount } = calculateUsualRange(trialCount, theoreticalP);
-    return { x: Math.log10(trialCount), minY: minCount / trialCount, maxY: maxCount / trialCount };
-  });
+  const trialCounts = checkpoints.map(({ trialCount }) => trialCount);
+  const usualRanges = calculateUsualBand(trialCounts, theoreticalP);
   const [minX, maxX] = [points[0].x, points[points.length - 1].x];
   // Powers of ten, with their doubles and halves on an axis shorter than two decades.
   const xTickPattern = maxX - minX < 2 ? /^[125]0*$/ : /^10*$/;
   const axes: ChartAxes = {
     xDomain: [minX, maxX],
-    xTicks: checkpoints
-      .map(({ trialCount }) => trialCount)
+    xTicks: trialCounts
       .filter(trialCount => trialCount === run.sampleSize || xTickPattern.test(String(trialCount)))
       .map(trialCount => ({ value: Math.log10(trialCount), label: formatInteger(trialCount) })),
     yTicks: createPercentageTicks([

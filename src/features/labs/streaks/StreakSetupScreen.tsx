@@ -13,8 +13,8 @@ import { SampleSizeField } from '../setup/SampleSizeField';
 import { SampleSpinsCard } from './SampleSpinsCard';
 import { useStreakRunner } from './useStreakRunner';
 
-export function StreakSetupScreen({ navigation, route }: ScreenProps<'StreakLab'>): ReactElement {
-  const { params, ...form } = useSpinSetup(route.params);
+export function StreakSetupScreen({ navigation }: ScreenProps<'StreakLab'>): ReactElement {
+  const { params, ...form } = useSpinSetup();
   const { runActor, startRun } = useStreakRunner(routeParams =>
     navigation.navigate('StreakResult', routeParams),
   );

@@ -18,7 +18,7 @@ import {
   formatPointDifference,
 } from '../../../format/formatNumber';
 import { convertToNumber, createRatio } from '../../../probability/ratio';
-import { calculateUsualRange } from '../../../probability/usualRange';
+import { calculateUsualBand } from '../../../probability/usualBand';
 import { useServices } from '../../../services/ServicesProvider';
 import { LegendItem } from '../../../ui/charts/LegendItem';
 import { type ChartBand, LineChartFrame } from '../../../ui/charts/LineChartFrame';
@@ -57,12 +57,9 @@ function simulatePeople(generateRandomNumber: RandomNumberGenerator): Checkpoint
   });
 }
 
-function calculateUsualBand(): ChartBand {
-  const ranges = CHECKPOINT_TRIAL_COUNTS.filter(count => count <= MAX_FLIP_COUNT).map(flipCount => {
-    const { minCount, maxCount } = calculateUsualRange(flipCount, 0.5);
-    return { x: Math.log10(flipCount), minY: minCount / flipCount, maxY: maxCount / flipCount };
-  });
-  return { color: 'primarySoft', ranges };
+function createUsualBand(): ChartBand {
+  const flipCounts = CHECKPOINT_TRIAL_COUNTS.filter(count => count <= MAX_FLIP_COUNT);
+  return { color: 'primarySoft', ranges: calculateUsualBand(flipCounts, 0.5) };
 }
 
 export function RunningProportionsVisual(): ReactElement {
@@ -132,7 +129,7 @@ function ProportionsPlot({
   const colors = useColors();
   const { layout, height, onLayout } = usePlotLayout(AXES, PLOT_HEIGHT);
   const { width, left, getX, getY } = layout;
-  const band = useMemo(calculateUsualBand, []);
+  const band = useMemo(createUsualBand, []);
 
   const durationMs = DURATIONS_MS.long;
   const endX = useAnimatedNumber(getX(Math.log10(flipCount)), { initialValue: left, durationMs });
