@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { enterText, openHomeTile, renderApp, selectOption } from '../renderApp';
 
-test('check 8: at least one success with p = 0.5 and n = 3 is 0.875 (87.5%)', async () => {
+test('at least one success with p = 0.5 and n = 3 is 0.875 (87.5%)', async () => {
   await renderApp();
   await openHomeTile('Calculator');
 

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { advanceTime } from '../../../test/advanceTime';
 import { openLab, runLab, startRun } from '../../../test/labActions';
 import { enterText, openHomeTile, pressButton, renderApp } from '../../../test/renderApp';
 import { returnToHome } from '../../../test/returnToHome';
@@ -27,7 +28,7 @@ async function confirmReset() {
 }
 
 async function loadFinalContent() {
-  await act(() => jest.advanceTimersByTimeAsync(3000));
+  await advanceTime(3000);
   return loadStorageContent(services);
 }
 
@@ -47,7 +48,7 @@ test('the second tap of a double tap cannot reach the confirmation', async () =>
   await openReview();
 
   await pressButton('Reset all data');
-  await act(() => jest.advanceTimersByTimeAsync(250));
+  await advanceTime(250);
 
   expect(screen.queryByRole('button', { name: 'Reset' })).not.toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { listAnnouncements } from '../../../test/announcements';
@@ -19,6 +19,7 @@ import { setTimeZone } from '../../../test/setTimeZone';
 import { setWindowSize } from '../../../test/setWindowSize';
 import type { AppServices } from '../../services/AppServices';
 import type { AppStorage } from '../../storage/appStorage';
+import { MAX_RUN_COUNT } from '../../storage/runOperations';
 
 const DIE_RUN = createTestRun({ createdAt: '2026-03-14T10:00' });
 const DIE_RUN_NAME = 'Rolling a 6, One die, 100 trials, estimate 3.33 points off';
@@ -141,6 +142,14 @@ describe('the history', () => {
     expect((await screen.findAllByLabelText(/^Delete /)).length).toBeLessThan(50);
   });
 
+  test('says that it is full at MAX_RUN_COUNT runs', async () => {
+    await seedRunCopies(services, MAX_RUN_COUNT);
+
+    await openReview();
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/^History is full at 10,000 runs/);
+  });
+
   test('says how many runs could not be read', async () => {
     await seedStorage(services, saveSampleRecords);
     await executeSql(services, "INSERT INTO runs VALUES ('first', '{}'), ('second', '')");
@@ -161,6 +170,22 @@ describe('the history', () => {
     await pressButton('Share summary');
 
     expect(services.shareText).toHaveBeenCalledWith(expect.stringContaining(run.config.eventLabel));
+  });
+
+  test.each([
+    ['a lab run', DIE_RUN],
+    ['a streak run', createTestStreak().run],
+  ])('explains %s that is deleted while it opens', async (_description, run) => {
+    await openReview(storage => storage.saveRun(run));
+    const row = screen.getByRole('button', { name: new RegExp(`^${run.config.eventLabel},`) });
+    const deleteButton = screen.getByRole('button', { name: /^Delete / });
+
+    await act(async () => {
+      fireEvent.press(row);
+      fireEvent.press(deleteButton);
+    });
+
+    expect(screen.getByRole('heading', { name: 'This run is no longer saved' })).toBeOnTheScreen();
   });
 
   test('opens a run read-only', async () => {

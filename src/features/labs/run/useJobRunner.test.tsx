@@ -1,4 +1,5 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { advanceTime } from '../../../../test/advanceTime';
 import { createSeededRandom } from '../../../../test/createSeededRandom';
 import { createTestServices } from '../../../../test/createTestServices';
 import { getRunButton, openLab, runLab, startRun } from '../../../../test/labActions';
@@ -30,10 +31,6 @@ beforeEach(async () => {
 });
 
 afterEach(() => jest.useRealTimers());
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 /** Starts a run of about 1,000 chunks. A fake timer runs one chunk a millisecond. */
 async function startLongRun() {

@@ -25,6 +25,56 @@ test.each([
   expect(screen.getByLabelText(`Theoretical: ${percentage},`, { exact: false })).toBeOnTheScreen();
 });
 
+describe.each([
+  {
+    name: 'a probability above 1',
+    labName: 'Binary trials',
+    editSetup: () => enterText('Chance of success', '1.5'),
+    expectedMessage: 'Enter 0 to 1, or 0% to 100%',
+  },
+  {
+    name: 'a die with no face selected',
+    labName: 'One die',
+    editSetup: () => toggleFaces([6]),
+    expectedMessage: 'Pick at least one face',
+  },
+  {
+    name: 'a pattern with four cards',
+    labName: 'Card draws',
+    editSetup: async () => {
+      await pressButton('Event: At least one heart');
+      await selectOption('Five-card pattern');
+      await pressButton('Decrease Cards drawn');
+    },
+    expectedMessage: /^A pattern needs five cards/,
+  },
+  {
+    name: 'a bag with fewer balls than draws',
+    labName: 'Ball bag',
+    editSetup: () => enterText('Balls drawn', '6'),
+    expectedMessage: 'The bag holds only 5 balls',
+  },
+  {
+    name: 'a duplicate name',
+    labName: 'Weighted outcomes',
+    editSetup: () => enterText('Name of outcome C', ' SUNNY'),
+    expectedMessage: 'Another outcome has this name',
+  },
+])('$name', ({ labName, editSetup, expectedMessage }) => {
+  beforeEach(async () => {
+    await openLabWithEstimate(labName);
+    await editSetup();
+  });
+
+  test('disables Run', () => {
+    expect(getRunButton()).toBeDisabled();
+  });
+
+  test('shows its message', () => {
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+});
+
 describe('binary trials', () => {
   beforeEach(() => openLabWithEstimate('Binary trials'));
 
@@ -32,13 +82,6 @@ describe('binary trials', () => {
     await enterText('Chance of success', '0,7');
 
     expect(screen.getByRole('img', { name: 'Success 70%, failure 30%' })).toBeOnTheScreen();
-  });
-
-  test('a probability above 1 disables Run and says why', async () => {
-    await enterText('Chance of success', '1.5');
-
-    expect(screen.getByText('Enter 0 to 1, or 0% to 100%')).toBeOnTheScreen();
-    expect(getRunButton()).toBeDisabled();
   });
 
   test.each([
@@ -49,15 +92,6 @@ describe('binary trials', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedText);
   });
-});
-
-test('a die with no face selected disables Run and says why', async () => {
-  await openLabWithEstimate('One die');
-
-  await toggleFaces([6]);
-
-  expect(screen.getByText('Pick at least one face')).toBeOnTheScreen();
-  expect(getRunButton()).toBeDisabled();
 });
 
 test('two dice take a comparison and a target sum', async () => {
@@ -88,15 +122,6 @@ describe('card draws', () => {
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
-
-  test('a pattern with four cards disables Run and says why', async () => {
-    await selectOption('Five-card pattern');
-
-    await pressButton('Decrease Cards drawn');
-
-    expect(screen.getByText(/^A pattern needs five cards/)).toBeOnTheScreen();
-    expect(getRunButton()).toBeDisabled();
-  });
 });
 
 describe('ball bag', () => {
@@ -110,13 +135,6 @@ describe('ball bag', () => {
     await pressButton(buttonName);
 
     expect(screen.getByRole('img', { name: `In the bag: ${content}` })).toBeOnTheScreen();
-  });
-
-  test('more draws than balls disables Run and says why', async () => {
-    await enterText('Balls drawn', '6');
-
-    expect(screen.getByText('The bag holds only 5 balls')).toBeOnTheScreen();
-    expect(getRunButton()).toBeDisabled();
   });
 
   test('one step brings an out-of-range count into range', async () => {
@@ -158,13 +176,6 @@ describe('weighted outcomes', () => {
     await selectOption('Outcome D');
 
     expect(screen.getByText('Exactly 1/13')).toBeOnTheScreen();
-  });
-
-  test('a duplicate name disables Run and says why', async () => {
-    await enterText('Name of outcome C', ' SUNNY');
-
-    expect(screen.getByText('Another outcome has this name')).toBeOnTheScreen();
-    expect(getRunButton()).toBeDisabled();
   });
 
   test('the last two outcomes cannot be removed', async () => {

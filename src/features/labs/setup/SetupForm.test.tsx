@@ -19,14 +19,19 @@ describe('an empty estimate', () => {
   });
 });
 
-test.each([
+describe.each([
   ['101', 'Enter 0% to 100%'],
   ['half', 'Type it like 25, 12.5% or 1/6'],
-])('the estimate "%s" disables Run with the message "%s"', async (text, message) => {
-  await enterText('Your estimate', text);
+])('the estimate "%s"', (text, expectedMessage) => {
+  beforeEach(() => enterText('Your estimate', text));
 
-  expect(screen.getByText(message)).toBeOnTheScreen();
-  expect(getRunButton()).toBeDisabled();
+  test('disables Run', () => {
+    expect(getRunButton()).toBeDisabled();
+  });
+
+  test('shows its message', () => {
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
 });
 
 test.each([

@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { advanceTime } from '../../../../../test/advanceTime';
 import { createCyclicRandom, pressControl, renderVisual } from '../../../../../test/renderVisual';
 
 const LEFT = 0;
@@ -12,10 +13,6 @@ beforeEach(() => {
 });
 
 afterEach(() => jest.useRealTimers());
-
-async function advanceTime(durationMs) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 test('does not count a ball that is still falling', async () => {
   pressControl('button', 'Drop 1 ball');
