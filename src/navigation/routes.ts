@@ -20,7 +20,7 @@ export type RouteParams = {
   RunResult: { runId: string; isReadOnly: boolean };
   StepThrough: { setup: LabSetup; estimateFraction: string | null };
   Roulette: SpinPreset | undefined;
-  StreakLab: SpinPreset | undefined;
+  StreakLab: undefined;
   /** Only a new run has `allSpins`; a saved run holds the pages of its longest run. */
   StreakResult: { runId: string; isReadOnly: boolean; allSpins?: SpinSequence };
   RandomVariation: { setup: LabSetup };
