@@ -7,6 +7,7 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { useDisplayScale } from '../theme/displayScale';
 
 const BAR_HEIGHT = 18;
+const THICK_BAR_HEIGHT = 48;
 
 interface FrequencyBarProps {
   value: number;
@@ -15,6 +16,7 @@ interface FrequencyBarProps {
   /** Above 0. */
   maxValue: number;
   color: ColorName;
+  isThick?: boolean;
 }
 
 /** One unlabelled horizontal bar, which fills the spare width of its row. */
@@ -23,10 +25,11 @@ export function FrequencyBar({
   markValue,
   maxValue,
   color,
+  isThick = false,
 }: FrequencyBarProps): ReactElement {
   const styles = useStyles();
   const backgroundColor = useColors()[color];
-  const height = BAR_HEIGHT * useDisplayScale();
+  const height = (isThick ? THICK_BAR_HEIGHT : BAR_HEIGHT) * useDisplayScale();
   const percentage = useAnimatedNumber((100 * value) / maxValue);
   const widthStyle = useAnimatedStyle(() => ({ width: `${percentage.get()}%` }));
   return (

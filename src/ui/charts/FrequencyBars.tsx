@@ -2,6 +2,7 @@ import { max } from 'd3-array';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMeasuredWidth } from '../layout/useMeasuredWidth';
+import { useWindowClass } from '../layout/useWindowClass';
 import { AppText } from '../text/AppText';
 import { SPACING } from '../theme/dimensions';
 import { useDisplayScale } from '../theme/displayScale';
@@ -9,6 +10,7 @@ import { useFontScale } from '../theme/fontScale';
 import { FrequencyBar } from './FrequencyBar';
 
 const CHARACTER_WIDTH = 8;
+const MAX_THICK_BAR_COUNT = 4;
 /** Labels that would take more of a row than this move above their bars. */
 const MAX_INLINE_LABEL_SHARE = 0.34;
 
@@ -29,6 +31,7 @@ interface FrequencyBarsProps {
 /** Horizontal bars, for a few outcomes with labels of any length. */
 export function FrequencyBars({ description, bars }: FrequencyBarsProps): ReactElement {
   const { width, onLayout } = useMeasuredWidth();
+  const { isTablet } = useWindowClass();
   const textScale = useFontScale() * useDisplayScale();
 
   function getColumnWidth(texts: readonly string[]): number {
@@ -55,6 +58,7 @@ export function FrequencyBars({ description, bars }: FrequencyBarsProps): ReactE
             value={bar.value}
             markValue={bar.markValue}
             maxValue={maxValue}
+            isThick={isTablet && bars.length <= MAX_THICK_BAR_COUNT}
             color={bar.isHighlighted ? 'observed' : 'observedMuted'}
           />
           <AppText preset="label" align="right" style={{ minWidth: valueWidth }}>

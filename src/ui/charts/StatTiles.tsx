@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
   tiles: { gap: SPACING.sm },
   row: { flexDirection: 'row' },
   tile: { borderRadius: RADII.md },
-  rowTile: { flex: 1, paddingRight: 2 },
+  rowTile: { flex: 1, paddingRight: SPACING.xs },
   stackedTile: { paddingHorizontal: SPACING.md },
   stackedHeading: {
     flexDirection: 'row',

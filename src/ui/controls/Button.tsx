@@ -17,8 +17,8 @@ interface ButtonColors {
 
 const VARIANT_COLORS: Record<ButtonVariant, ButtonColors> = {
   primary: { content: 'onPrimary', background: 'primary', border: 'primary' },
-  secondary: { content: 'text', background: 'surface', border: 'border' },
-  success: { content: 'observed', background: 'surface', border: 'border' },
+  secondary: { content: 'text', background: 'surface', border: 'controlBorder' },
+  success: { content: 'observed', background: 'surface', border: 'controlBorder' },
   danger: { content: 'onPrimary', background: 'danger', border: 'danger' },
   link: { content: 'primary' },
   dangerLink: { content: 'danger' },

@@ -71,7 +71,7 @@ const useStyles = createThemedStyles(colors => ({
     padding: 14,
     borderWidth: 1.5,
     borderRadius: RADII.md,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
     backgroundColor: colors.surface,
   },
   correct: { borderColor: colors.observed, backgroundColor: colors.observedSoft },

@@ -44,7 +44,7 @@ export function StepScreen({
   }, [stepId]);
 
   return (
-    <Screen footer={footer} scrollRef={scrollRef}>
+    <Screen layout="enlargedText" footer={footer} scrollRef={scrollRef}>
       <Reveal key={stepId} style={styles.step}>
         <View style={styles.titles}>
           <AppText preset="captionStrong" color="primary">

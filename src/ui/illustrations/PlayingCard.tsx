@@ -5,7 +5,7 @@ import { FONTS } from '../theme/typography';
 import { type ShapePlacement, getShapeTransform } from './shapeGeometry';
 
 /** Each path is about 20 units wide and centered on the origin. */
-export const SUIT_PATHS = {
+const SUIT_PATHS = {
   hearts: 'M0 10C-14 0-12-10-5.5-10C-2.5-10-.8-8 0-6C.8-8 2.5-10 5.5-10C12-10 14 0 0 10Z',
   diamonds: 'M0-11Q4-5 9 0Q4 5 0 11Q-4 5-9 0Q-4-5 0-11Z',
   spades:

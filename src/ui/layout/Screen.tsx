@@ -12,6 +12,7 @@ import {
   type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
+import { clamp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MAX_TEXT_WIDTH, SPACING } from '../theme/dimensions';
@@ -25,8 +26,14 @@ const MAX_CLEARANCE_WINDOW_SHARE = 0.1;
 const KEYBOARD_AND_HEADER_HEIGHT = 400;
 /** At the default font scale. */
 const FIELD_AND_FOOTER_HEIGHT = 140;
-const PRESENTATION_BASE_WIDTH = 840;
-const MAX_CONTENT_WIDTHS = { text: MAX_TEXT_WIDTH, wide: 1040, presentation: undefined };
+/** A tablet wider than this enlarges its content, up to the layout's maxScale. */
+const UNSCALED_TABLET_WIDTH = 840;
+const LAYOUTS = {
+  text: { maxWidth: MAX_TEXT_WIDTH, maxScale: 1 },
+  enlargedText: { maxWidth: MAX_TEXT_WIDTH, maxScale: 1.25 },
+  wide: { maxWidth: 1040, maxScale: 1 },
+  presentation: { maxWidth: 1040, maxScale: 2 },
+};
 
 /** An app-wide banner, which every Screen shows above its content. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
@@ -35,8 +42,8 @@ interface ScreenProps {
   children: ReactNode;
   /** Stays above the bottom safe area, and above the keyboard unless it would cover the field. */
   footer?: ReactNode;
-  /** `presentation` takes the whole width and enlarges text on a tablet. */
-  layout?: keyof typeof MAX_CONTENT_WIDTHS;
+  /** `enlargedText` and `presentation` scale up on a tablet, for a class to read. */
+  layout?: keyof typeof LAYOUTS;
   hasHeader?: boolean;
   /** Pass false when the child is a virtualized list. */
   isScrollable?: boolean;
@@ -59,8 +66,8 @@ export function Screen({
   const banner = useContext(ScreenBannerContext);
   const [footerHeight, setFooterHeight] = useState(0);
 
-  const displayScale =
-    layout === 'presentation' && isTablet ? Math.max(1, width / PRESENTATION_BASE_WIDTH) : 1;
+  const { maxWidth, maxScale } = LAYOUTS[layout];
+  const displayScale = isTablet ? clamp(width / UNSCALED_TABLET_WIDTH, 1, maxScale) : 1;
   const safeAreaStyle: ViewStyle = {
     paddingTop: hasHeader ? 0 : insets.top,
     paddingLeft: insets.left,
@@ -73,7 +80,7 @@ export function Screen({
     FIELD_MESSAGE_CLEARANCE * fontScale,
     height * MAX_CLEARANCE_WINDOW_SHARE,
   );
-  const columnStyle = [styles.column, { maxWidth: MAX_CONTENT_WIDTHS[layout] }];
+  const columnStyle = [styles.column, { maxWidth: maxWidth * displayScale }];
   const scrollEndStyle = { paddingBottom: SPACING.lg + (footer ? 0 : insets.bottom) };
 
   return (

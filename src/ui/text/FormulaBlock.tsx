@@ -12,6 +12,9 @@ import { AppText } from './AppText';
 const MONOSPACE_ADVANCE_EM = 0.6;
 /** A leading relation sign. It is set apart so that a wrapped line hangs after it. */
 const CONTINUATION_PREFIX = /^\s*[=≈<>] /;
+/** A line may wrap after this, so that it does not wrap inside a number. */
+const LONG_NUMERATOR = /\d{9,}\//g;
+const ZERO_WIDTH_SPACE = '\u200B';
 
 interface FormulaBlockProps {
   lines: readonly string[];
@@ -47,7 +50,7 @@ export function FormulaBlock({ lines }: FormulaBlockProps): ReactElement {
               align={lines.length === 1 ? 'center' : 'left'}
               style={styles.expression}
             >
-              {line.slice(prefix.length)}
+              {line.slice(prefix.length).replace(LONG_NUMERATOR, `$&${ZERO_WIDTH_SPACE}`)}
             </AppText>
           </View>
         );

@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 
 export const LIGHT_COLORS = {
   background: '#F7F5F0',
@@ -6,6 +6,7 @@ export const LIGHT_COLORS = {
   surfaceMuted: '#EFECE5',
   surfaceRaised: '#FFFFFF',
   border: '#E3DFD6',
+  controlBorder: '#DAD5C9',
   borderStrong: '#8B8CA0',
   text: '#191A2E',
   textMuted: '#5E6076',
@@ -37,6 +38,7 @@ export const DARK_COLORS: Colors = {
   surfaceMuted: '#272940',
   surfaceRaised: '#454869',
   border: '#32344D',
+  controlBorder: '#484B6C',
   borderStrong: '#70739A',
   text: '#F3F2FA',
   textMuted: '#A6A8C0',
@@ -91,8 +93,11 @@ export function getObjectTextColor(color: ObjectColorName): string {
   return LIGHT_OBJECT_COLORS.includes(color) ? OBJECT_COLORS.ink : OBJECT_COLORS.white;
 }
 
+/** App subscribes to the system theme once, instead of every text and control. */
+export const DarkThemeContext = createContext(false);
+
 export function useIsDarkTheme(): boolean {
-  return useColorScheme() === 'dark';
+  return useContext(DarkThemeContext);
 }
 
 export function useColors(): Colors {
