@@ -1,9 +1,9 @@
-import { cumsum, sum } from 'd3-array';
+import { bisectRight, cumsum, range, sum } from 'd3-array';
 import Fraction from 'fraction.js';
 import * as v from 'valibot';
 
 import { createRatio, sumFractions } from '../../probability/ratio';
-import type { Experiment, RandomNumberGenerator, WorkingStep } from '../experiment';
+import type { Experiment, Sampler, WorkingStep } from '../experiment';
 import { createIntegerSchema } from '../validation';
 import { formatResult } from '../working';
 
@@ -14,6 +14,8 @@ export const MAX_OUTCOME_LABEL_LENGTH = 20;
 const MAX_WEIGHT = 1_000_000;
 /** A weight has at most 6 decimals, so a scaled weight is an integer. */
 const WEIGHT_SCALE = 1_000_000;
+/** A power of two, so that scaling a position by it is exact. */
+const BUCKET_COUNT = 64;
 const WEIGHT_TEXT_PATTERN = /^\d{1,7}(\.\d{1,6})?$/;
 
 const weightedOutcomeSchema = v.object({
@@ -92,15 +94,7 @@ export function createWeightedExperiment(params: WeightedParams): Experiment {
   const scaledTotal = sum(scaledWeights);
   // In turns. The integer sums are exact, so the last sector ends at exactly 1.
   const sectorEnds = Array.from(cumsum(scaledWeights), scaledEnd => scaledEnd / scaledTotal);
-
-  function sampleOutcomeIndex(generateRandomNumber: RandomNumberGenerator): number {
-    const position = generateRandomNumber();
-    let sectorIndex = 0;
-    while (position >= sectorEnds[sectorIndex]) {
-      sectorIndex++;
-    }
-    return sectorIndex;
-  }
+  const sampleOutcomeIndex = createSectorSampler(sectorEnds);
 
   return {
     eventLabel: outcomes[targetIndex].label,
@@ -119,6 +113,22 @@ export function createWeightedExperiment(params: WeightedParams): Experiment {
       description: outcomes[sampleOutcomeIndex(() => position)].label,
     }),
     describeWorking: () => describeWorking(params),
+  };
+}
+
+/** The search starts at the first sector of the position's bucket, so it seldom takes a step. */
+function createSectorSampler(sectorEnds: readonly number[]): Sampler {
+  const { floor } = Math;
+  const firstSectorIndexes = range(BUCKET_COUNT).map(bucketIndex =>
+    bisectRight(sectorEnds, bucketIndex / BUCKET_COUNT),
+  );
+  return generateRandomNumber => {
+    const position = generateRandomNumber();
+    let sectorIndex = firstSectorIndexes[floor(position * BUCKET_COUNT)];
+    while (position >= sectorEnds[sectorIndex]) {
+      sectorIndex++;
+    }
+    return sectorIndex;
   };
 }
 
