@@ -43,6 +43,17 @@ test('Cancel keeps every record', async () => {
   expect(await loadFinalContent()).toEqual(initialContent);
 });
 
+test('is offered for a damaged database that holds no records', async () => {
+  const emptyServices = await renderApp(createFaultyServices());
+  emptyServices.setInterceptor(failCalls(/^INSERT/, 'database disk image is malformed'));
+  await pressButton('Got it');
+  await screen.findByText(/reset it in Review/);
+
+  await openHomeTile('Review');
+
+  expect(screen.getByRole('button', { name: 'Reset all data' })).toBeOnTheScreen();
+});
+
 test('the second tap of a double tap cannot reach the confirmation', async () => {
   await renderApp(services);
   await openReview();

@@ -22,6 +22,9 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>): ReactElemen
   const runs = useRunHistory();
   const deletedRuns = useStorageValue(storage => storage.listDeletedRuns());
   const hasRecords = useStorageValue(storage => storage.getRunCount() > 0 || storage.hasProgress());
+  const isDatabaseCorrupt = useStorageValue(
+    storage => storage.getWriteFailure()?.cause === 'corrupt',
+  );
 
   // Undo is offered until the learner leaves Review.
   useEffect(() => discardDeletedRuns, [discardDeletedRuns]);
@@ -51,7 +54,8 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>): ReactElemen
     );
   }
 
-  if (!hasRecords && deletedRuns.length === 0) {
+  // The banner of a damaged database sends the learner here for Reset.
+  if (!hasRecords && deletedRuns.length === 0 && !isDatabaseCorrupt) {
     return (
       <EmptyReview onOpenLabs={openLabs} onOpenLessons={() => navigation.navigate('LessonList')} />
     );

@@ -15,7 +15,7 @@ import { SampleSizeField } from '../setup/SampleSizeField';
 import { EventPicker } from './EventPicker';
 import { IndependenceNote } from './IndependenceNote';
 import { ProbabilityWheel } from './ProbabilityWheel';
-import { RunSpinsButton } from './RunSpinsButton';
+import { RunButton } from '../run/RunButton';
 import { useSpinSetup } from './useSpinSetup';
 
 export function RouletteScreen({ navigation, route }: ScreenProps<'Roulette'>): ReactElement {
@@ -44,7 +44,7 @@ export function RouletteScreen({ navigation, route }: ScreenProps<'Roulette'>): 
       footer={
         <>
           <JobStatus runActor={runActor} labType="roulette" />
-          <RunSpinsButton
+          <RunButton
             sampleSize={form.sampleSize}
             areOtherFieldsValid={isSetupValid}
             unit="trials"

@@ -1,6 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Play from 'lucide-react-native/icons/play';
 import StepForward from 'lucide-react-native/icons/step-forward';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,9 +12,9 @@ import { Card } from '../../../ui/layout/Card';
 import { Screen } from '../../../ui/layout/Screen';
 import { TwoPane } from '../../../ui/layout/TwoPane';
 import { useWindowClass } from '../../../ui/layout/useWindowClass';
-import { AppText } from '../../../ui/text/AppText';
 import { SPACING } from '../../../ui/theme/dimensions';
 import { JobStatus } from '../run/JobStatus';
+import { RunButton } from '../run/RunButton';
 import { useLabRunner } from '../run/useLabRunner';
 import { EstimateField } from './EstimateField';
 import { SampleSizeField } from './SampleSizeField';
@@ -51,9 +50,9 @@ export function SetupForm({ lab, children }: SetupFormProps): ReactElement {
   const canStepThrough = lab !== null && (estimate.isValid || isEstimateEmpty);
   const hasFieldError = !canStepThrough || !sampleSize.isValid;
 
-  function runTrials(): void {
-    if (lab && estimate.isValid && sampleSize.isValid) {
-      startRun({ setup: lab.setup, estimate: estimate.value, sampleSize: sampleSize.value });
+  function runTrials(trialCount: number): void {
+    if (lab && estimate.isValid) {
+      startRun({ setup: lab.setup, estimate: estimate.value, sampleSize: trialCount });
     }
   }
 
@@ -67,11 +66,6 @@ export function SetupForm({ lab, children }: SetupFormProps): ReactElement {
   const footer = (
     <>
       <JobStatus runActor={runActor} labType={params.setup.labType} />
-      {hasFieldError && (
-        <AppText preset="caption" color="textMuted" align="center">
-          Fix the marked field to run
-        </AppText>
-      )}
       {isEstimateEmpty && !hasFieldError && (
         <View style={styles.estimatePrompt}>
           <Button
@@ -82,11 +76,12 @@ export function SetupForm({ lab, children }: SetupFormProps): ReactElement {
           />
         </View>
       )}
-      <Button
-        label={sampleSize.isValid ? `Run ${formatInteger(sampleSize.value)} trials` : 'Run trials'}
-        icon={Play}
-        isDisabled={hasFieldError || isEstimateEmpty}
-        onPress={runTrials}
+      <RunButton
+        sampleSize={sampleSize.isValid ? sampleSize.value : null}
+        areOtherFieldsValid={canStepThrough}
+        isAwaitingEstimate={isEstimateEmpty}
+        unit="trials"
+        onRun={runTrials}
       />
     </>
   );

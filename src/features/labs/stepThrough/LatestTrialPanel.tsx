@@ -28,7 +28,7 @@ function useObjectHeight({ labType }: LabSetup): number {
   if (isWide) {
     return Math.min(height * 0.38, width * (isWheel ? 0.4 : 0.24));
   }
-  return Math.min(height * (isWheel ? 0.27 : 0.16), width * 0.7);
+  return Math.min(height * (isWheel ? 0.27 : 0.16), width * (isWheel ? 0.7 : 0.42));
 }
 
 export function LatestTrialPanel({

@@ -6,7 +6,7 @@ import { TwoPane } from '../../../ui/layout/TwoPane';
 import { ScreenHeadline } from '../../../ui/text/ScreenHeadline';
 import { EventPicker } from '../roulette/EventPicker';
 import { IndependenceNote } from '../roulette/IndependenceNote';
-import { RunSpinsButton } from '../roulette/RunSpinsButton';
+import { RunButton } from '../run/RunButton';
 import { useSpinSetup } from '../roulette/useSpinSetup';
 import { JobStatus } from '../run/JobStatus';
 import { SampleSizeField } from '../setup/SampleSizeField';
@@ -25,7 +25,7 @@ export function StreakSetupScreen({ navigation }: ScreenProps<'StreakLab'>): Rea
       footer={
         <>
           <JobStatus runActor={runActor} labType="roulette" />
-          <RunSpinsButton
+          <RunButton
             sampleSize={form.sampleSize}
             areOtherFieldsValid={form.isEventValid}
             unit="spins"

@@ -32,7 +32,7 @@ export function SequenceStrip({ name, flips }: SequenceStripProps): ReactElement
     <AccessibleImage description={`${name}: ${statistics}`} onLayout={onLayout}>
       <View style={styles.labels}>
         <AppText preset="captionStrong">{name}</AppText>
-        <AppText preset="caption" color="textMuted">
+        <AppText preset="caption" color="textMuted" style={styles.statistics}>
           {statistics}
         </AppText>
       </View>
@@ -71,4 +71,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginBottom: 2,
   },
+  statistics: { flexShrink: 1 },
 });

@@ -4,24 +4,27 @@ import { formatInteger } from '../../../format/formatNumber';
 import { Button } from '../../../ui/controls/Button';
 import { AppText } from '../../../ui/text/AppText';
 
-interface RunSpinsButtonProps {
+interface RunButtonProps {
   /** Null while its field is invalid. */
   sampleSize: number | null;
   areOtherFieldsValid: boolean;
+  /** Disables the button although no field is marked as invalid. */
+  isAwaitingEstimate?: boolean;
   unit: 'trials' | 'spins';
   onRun: (sampleSize: number) => void;
 }
 
-export function RunSpinsButton({
+export function RunButton({
   sampleSize,
   areOtherFieldsValid,
+  isAwaitingEstimate = false,
   unit,
   onRun,
-}: RunSpinsButtonProps): ReactElement {
-  const canRun = areOtherFieldsValid && sampleSize !== null;
+}: RunButtonProps): ReactElement {
+  const areFieldsValid = areOtherFieldsValid && sampleSize !== null;
   return (
     <>
-      {!canRun && (
+      {!areFieldsValid && (
         <AppText preset="caption" color="textMuted" align="center">
           Fix the marked field to run
         </AppText>
@@ -29,8 +32,8 @@ export function RunSpinsButton({
       <Button
         label={sampleSize === null ? `Run ${unit}` : `Run ${formatInteger(sampleSize)} ${unit}`}
         icon={Play}
-        isDisabled={!canRun}
-        onPress={() => canRun && onRun(sampleSize)}
+        isDisabled={!areFieldsValid || isAwaitingEstimate}
+        onPress={() => areFieldsValid && onRun(sampleSize)}
       />
     </>
   );
