@@ -84,7 +84,7 @@ function tallyTrials(
   sampleOutcomeIndex: Sampler,
   generateRandomNumber: RandomNumberGenerator,
 ): void {
-  for (let trialIndex = 0; trialIndex < trialCount; trialIndex++) {
+  for (let trialIndex = 0; trialIndex < trialCount; trialIndex += 1) {
     counts[sampleOutcomeIndex(generateRandomNumber)] += 1;
   }
 }

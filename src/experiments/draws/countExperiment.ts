@@ -83,9 +83,9 @@ function createTargetCountSampler({
   if (withReplacement) {
     return generateRandomNumber => {
       let drawnTargetCount = 0;
-      for (let remainingDrawCount = drawCount; remainingDrawCount > 0; remainingDrawCount--) {
+      for (let remainingDrawCount = drawCount; remainingDrawCount > 0; remainingDrawCount -= 1) {
         if (generateRandomNumber() * itemCount < targetCount) {
-          drawnTargetCount++;
+          drawnTargetCount += 1;
         }
       }
       return drawnTargetCount;
@@ -94,9 +94,9 @@ function createTargetCountSampler({
   return generateRandomNumber => {
     const finalItemCount = itemCount - drawCount;
     let remainingTargetCount = targetCount;
-    for (let remainingCount = itemCount; remainingCount > finalItemCount; remainingCount--) {
+    for (let remainingCount = itemCount; remainingCount > finalItemCount; remainingCount -= 1) {
       if (generateRandomNumber() * remainingCount < remainingTargetCount) {
-        remainingTargetCount--;
+        remainingTargetCount -= 1;
       }
     }
     return targetCount - remainingTargetCount;
