@@ -6,6 +6,8 @@ module.exports = [
   {
     rules: {
       'no-nested-ternary': 'error',
+      // React Navigation calls header options as functions; it does not mount them as components.
+      'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
       'no-restricted-imports': [
         'error',
         ...['date-fns', 'lucide-react-native'].map(name => ({

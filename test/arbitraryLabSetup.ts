@@ -29,44 +29,38 @@ const binarySetup = positiveInteger.chain(denominator =>
     .map(numerator => createBinarySetup(new Fraction(numerator, denominator).toFraction())),
 );
 
-const cardCountSetup = fc
-  .integer({ min: 1, max: 5 })
-  .chain(drawCount =>
-    fc
-      .record({
-        withReplacement: fc.boolean(),
-        comparison,
-        count: fc.nat(drawCount),
-        target: fc.constantFrom(...CARD_TARGETS),
-      })
-      .map(options => createCardCountSetup({ drawCount, ...options })),
-  );
+const cardCountSetup = fc.integer({ min: 1, max: 5 }).chain(drawCount =>
+  fc
+    .record({
+      withReplacement: fc.boolean(),
+      comparison,
+      count: fc.nat(drawCount),
+      target: fc.constantFrom(...CARD_TARGETS),
+    })
+    .map(options => createCardCountSetup({ drawCount, ...options })),
+);
 
 const colorCounts = fc
   .dictionary(fc.constantFrom(...BALL_COLORS), fc.oneof(fc.nat(4), fc.nat(50)), { minKeys: 1 })
   .filter(counts => sum(Object.values(counts)) > 0);
 
-const ballBagSetup = fc
-  .tuple(colorCounts, fc.boolean())
-  .chain(([counts, withReplacement]) =>
+const ballBagSetup = fc.tuple(colorCounts, fc.boolean()).chain(([counts, withReplacement]) =>
+  fc.integer({ min: 1, max: withReplacement ? 50 : sum(Object.values(counts)) }).chain(drawCount =>
     fc
-      .integer({ min: 1, max: withReplacement ? 50 : sum(Object.values(counts)) })
-      .chain(drawCount =>
-        fc
-          .oneof(
-            {
-              weight: 3,
-              arbitrary: fc.record({
-                comparison,
-                count: fc.nat(drawCount),
-                color: fc.constantFrom(...Object.keys(counts)),
-              }),
-            },
-            { weight: 1, arbitrary: fc.constant({ event: SAME_COLOR_EVENT }) },
-          )
-          .map(options => createBallBagSetup(counts, { drawCount, withReplacement, ...options })),
-      ),
-  );
+      .oneof(
+        {
+          weight: 3,
+          arbitrary: fc.record({
+            comparison,
+            count: fc.nat(drawCount),
+            color: fc.constantFrom(...Object.keys(counts)),
+          }),
+        },
+        { weight: 1, arbitrary: fc.constant({ event: SAME_COLOR_EVENT }) },
+      )
+      .map(options => createBallBagSetup(counts, { drawCount, withReplacement, ...options })),
+  ),
+);
 
 const weight = positiveInteger.map(millionths => new Fraction(millionths, 10 ** 6).toString());
 

@@ -5,7 +5,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useLeaveConfirmation } from '../../navigation/useLeaveConfirmation';
 import { useStorage } from '../../storage/hooks';
 import { Button } from '../../ui/controls/Button';
-import { createProgressTitle } from '../../ui/course/HeaderProgress';
+import { HeaderProgress } from '../../ui/course/HeaderProgress';
 import { MultipleChoice } from '../../ui/course/MultipleChoice';
 import { StepScreen } from '../../ui/course/StepScreen';
 import { Dialog } from '../../ui/feedback/Dialog';
@@ -44,11 +44,9 @@ export function ChallengeScreen({ navigation, route }: ScreenProps<'Challenge'>)
       title: topic,
       headerTitle: isFinished
         ? undefined
-        : createProgressTitle({
-            unitName: 'Question',
-            index: questionIndex,
-            count: questions.length,
-          }),
+        : () => (
+            <HeaderProgress unitName="Question" index={questionIndex} count={questions.length} />
+          ),
     });
   }, [isFinished, navigation, questionIndex, questions, topic]);
 

@@ -4,7 +4,7 @@ import { findLesson } from '../../content/lessons';
 import type { Lesson } from '../../content/lessonSchema';
 import type { ScreenProps } from '../../navigation/routes';
 import { IconButton } from '../../ui/controls/IconButton';
-import { createProgressTitle } from '../../ui/course/HeaderProgress';
+import { HeaderProgress } from '../../ui/course/HeaderProgress';
 import { Dialog } from '../../ui/feedback/Dialog';
 import { LessonCompletion } from './LessonCompletion';
 import { LessonStep } from './LessonStep';
@@ -29,19 +29,18 @@ function LessonPlayer({ lesson, navigation }: LessonPlayerProps): ReactElement {
   const [isConfirmingRestart, setIsConfirmingRestart] = useState(false);
 
   useLayoutEffect(() => {
-    const restartButton = (
-      <IconButton
-        icon={RotateCcw}
-        aria-label="Restart lesson"
-        onPress={() => setIsConfirmingRestart(true)}
-      />
-    );
     navigation.setOptions({
       title: `Lesson ${lesson.order}`,
       headerTitle: isCompleted
         ? undefined
-        : createProgressTitle({ unitName: 'Step', index: stepIndex, count: lesson.steps.length }),
-      headerRight: () => restartButton,
+        : () => <HeaderProgress unitName="Step" index={stepIndex} count={lesson.steps.length} />,
+      headerRight: () => (
+        <IconButton
+          icon={RotateCcw}
+          aria-label="Restart lesson"
+          onPress={() => setIsConfirmingRestart(true)}
+        />
+      ),
     });
   }, [isCompleted, lesson, navigation, stepIndex]);
 

@@ -13,7 +13,7 @@ interface HeaderProgressProps {
   count: number;
 }
 
-function HeaderProgress({ unitName, index, count }: HeaderProgressProps): ReactElement {
+export function HeaderProgress({ unitName, index, count }: HeaderProgressProps): ReactElement {
   const width = Math.min(useWindowDimensions().width, MAX_TEXT_WIDTH) - 2 * HEADER_BUTTON_WIDTH;
   const positionText = `${index + 1} of ${count}`;
   return (
@@ -34,11 +34,6 @@ function HeaderProgress({ unitName, index, count }: HeaderProgressProps): ReactE
       </AppText>
     </View>
   );
-}
-
-/** Returns a renderer for the native stack's `headerTitle` option. */
-export function createProgressTitle(props: HeaderProgressProps): () => ReactElement {
-  return () => <HeaderProgress {...props} />;
 }
 
 const styles = StyleSheet.create({
