@@ -35,9 +35,10 @@ export async function fillBag(page: Page) {
 export async function suspendNextRun(page: Page) {
   await page.evaluate(() => {
     const scheduleTimer = window.setTimeout;
+    let timerCount = 0;
     Object.assign(window, {
       setTimeout: (handler: () => void, delayMs?: number) =>
-        handler.name === 'runTimeSlice' ? 0 : scheduleTimer(handler, delayMs),
+        handler.name === 'runTimeSlice' && ++timerCount === 1 ? 0 : scheduleTimer(handler, delayMs),
     });
   });
 }
