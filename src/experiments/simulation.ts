@@ -84,7 +84,7 @@ function tallyTrials(
   sampleOutcomeIndex: Sampler,
   generateRandomNumber: RandomNumberGenerator,
 ): void {
-  for (let trialIndex = 0; trialIndex < trialCount; trialIndex += 1) {
+  for (let trialIndex = 0; trialIndex < trialCount; trialIndex++) {
     counts[sampleOutcomeIndex(generateRandomNumber)] += 1;
   }
 }

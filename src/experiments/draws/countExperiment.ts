@@ -83,9 +83,9 @@ function createTargetCountSampler({
   if (withReplacement) {
     return generateRandomNumber => {
       let drawnTargetCount = 0;
-      for (let remainingDrawCount = drawCount; remainingDrawCount > 0; remainingDrawCount -= 1) {
+      for (let remainingDrawCount = drawCount; remainingDrawCount > 0; remainingDrawCount--) {
         if (generateRandomNumber() * itemCount < targetCount) {
-          drawnTargetCount += 1;
+          drawnTargetCount++;
         }
       }
       return drawnTargetCount;
@@ -94,9 +94,9 @@ function createTargetCountSampler({
   return generateRandomNumber => {
     const finalItemCount = itemCount - drawCount;
     let remainingTargetCount = targetCount;
-    for (let remainingCount = itemCount; remainingCount > finalItemCount; remainingCount -= 1) {
+    for (let remainingCount = itemCount; remainingCount > finalItemCount; remainingCount--) {
       if (generateRandomNumber() * remainingCount < remainingTargetCount) {
-        remainingTargetCount -= 1;
+        remainingTargetCount--;
       }
     }
     return targetCount - remainingTargetCount;

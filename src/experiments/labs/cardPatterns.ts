@@ -66,7 +66,7 @@ export function createPatternSampler(deck: KeyedCard[]): Sampler {
   const { floor } = Math;
   const cardCount = deck.length;
   return generateRandomNumber => {
-    for (let drawIndex = 0; drawIndex < PATTERN_DRAW_COUNT; drawIndex += 1) {
+    for (let drawIndex = 0; drawIndex < PATTERN_DRAW_COUNT; drawIndex++) {
       const index = drawIndex + floor(generateRandomNumber() * (cardCount - drawIndex));
       const card = deck[index];
       deck[index] = deck[drawIndex];
@@ -86,13 +86,13 @@ export function classifyCards(cards: readonly KeyedCard[]): CardPattern {
   let keySum = firstCard.rankKey;
   let isSameSuit = true;
   let pairCount = 0;
-  for (let index = 1; index < PATTERN_DRAW_COUNT; index += 1) {
+  for (let index = 1; index < PATTERN_DRAW_COUNT; index++) {
     const { rankKey, suit } = cards[index];
     keySum += rankKey;
     isSameSuit &&= suit === firstCard.suit;
-    for (let earlierIndex = 0; earlierIndex < index; earlierIndex += 1) {
+    for (let earlierIndex = 0; earlierIndex < index; earlierIndex++) {
       if (rankKey === cards[earlierIndex].rankKey) {
-        pairCount += 1;
+        pairCount++;
       }
     }
   }

@@ -71,7 +71,7 @@ function createSampler(
     const groupIndex = groupIndexes[floor(generateRandomNumber() * groupIndexes.length)];
     const startIndex = startIndexes[groupIndex];
     const endIndex = startIndex + balls[groupIndex].count;
-    for (let drawIndex = 1; drawIndex < drawCount; drawIndex += 1) {
+    for (let drawIndex = 1; drawIndex < drawCount; drawIndex++) {
       const removedCount = withReplacement ? 0 : drawIndex;
       const position = generateRandomNumber() * (groupIndexes.length - removedCount);
       if (position < startIndex || position >= endIndex - removedCount) {

@@ -126,7 +126,7 @@ function createSectorSampler(sectorEnds: readonly number[]): Sampler {
     const position = generateRandomNumber();
     let sectorIndex = firstSectorIndexes[floor(position * BUCKET_COUNT)];
     while (position >= sectorEnds[sectorIndex]) {
-      sectorIndex += 1;
+      sectorIndex++;
     }
     return sectorIndex;
   };
