@@ -91,8 +91,8 @@ function createTargetCountSampler({
       return drawnTargetCount;
     };
   }
+  const finalItemCount = itemCount - drawCount;
   return generateRandomNumber => {
-    const finalItemCount = itemCount - drawCount;
     let remainingTargetCount = targetCount;
     for (let remainingCount = itemCount; remainingCount > finalItemCount; remainingCount--) {
       if (generateRandomNumber() * remainingCount < remainingTargetCount) {

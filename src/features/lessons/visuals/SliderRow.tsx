@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { ValueSlider } from '../../../ui/controls/ValueSlider';
 import { useWindowClass } from '../../../ui/layout/useWindowClass';
 import { AppText } from '../../../ui/text/AppText';
+import { useDisplayScale } from '../../../ui/theme/displayScale';
+import { useFontScale } from '../../../ui/theme/fontScale';
 
 interface SliderRowProps extends ComponentProps<typeof ValueSlider> {
   caption: string;
@@ -12,9 +14,10 @@ interface SliderRowProps extends ComponentProps<typeof ValueSlider> {
 
 export function SliderRow({ caption, captionWidth, ...sliderProps }: SliderRowProps): ReactElement {
   const { hasLargeText } = useWindowClass();
+  const width = captionWidth * useFontScale() * useDisplayScale();
   return (
     <View style={!hasLargeText && styles.row}>
-      <AppText aria-hidden preset="bodyStrong" style={!hasLargeText && { width: captionWidth }}>
+      <AppText aria-hidden preset="bodyStrong" style={!hasLargeText && { width }}>
         {caption}
       </AppText>
       <View style={!hasLargeText && styles.slider}>
